@@ -53,7 +53,7 @@ export interface Api {
   listAlarms(query: AlarmQuery): Promise<Page<Alarm>>;
   acknowledgeAlarm(id: string): Promise<Alarm>;
 
-  listObservations(vineyardId: string): Promise<Page<Observation>>;
+  listObservations(vineyardId: string, query: { cursor?: string }): Promise<Page<Observation>>;
   createObservation(vineyardId: string, input: ObservationInput): Promise<Observation>;
   deleteObservation(id: string): Promise<void>;
 

@@ -1,10 +1,12 @@
 import type { DoseUnit } from './products.ts';
+import { formatQuantity, type UnitSystem } from './units.ts';
 
 export interface Dose {
   dose: number;
   unit: DoseUnit;
 }
 
+const DOSE_DECIMALS = 4;
 const LITRES_PER_HECTOLITRE = 100;
 const MILLI_UNITS_PER_UNIT = 1_000;
 /** Absorbs the rounding of a dose that was displayed in other units. */
@@ -47,4 +49,12 @@ export function compareDoseWithMaximum(
   const maximumAmount = isSameUnit ? maximum.dose : convertDoseToPerHectare(maximum, waterLHa);
   if (appliedAmount === null || maximumAmount === null) return 'needs_water_volume';
   return appliedAmount > maximumAmount * (1 + DOSE_RELATIVE_TOLERANCE) ? 'exceeded' : 'within';
+}
+
+/** `Copper 2 kg/ha` */
+export function formatProductLine(
+  { name, dose, unit }: Dose & { name: string },
+  units: UnitSystem,
+): string {
+  return `${name} ${formatQuantity(dose, unit, units, DOSE_DECIMALS)}`;
 }

@@ -20,7 +20,8 @@ export type IndicatorModel = z.infer<typeof indicatorModelSchema>;
 export const alarmModelSchema = z.enum([...DISEASES, ...INDICATOR_MODELS, 'coverage', 'weather']);
 export type AlarmModel = z.infer<typeof alarmModelSchema>;
 
-export type ModelName = 'phenology' | Disease | IndicatorModel | 'coverage';
+export const MODEL_NAMES = ['phenology', ...DISEASES, ...INDICATOR_MODELS, 'coverage'] as const;
+export type ModelName = (typeof MODEL_NAMES)[number];
 
 export const MODEL_LABELS: Record<ModelName | AlarmModel, string> = {
   phenology: 'Growth stage',

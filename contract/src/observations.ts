@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { diseaseSchema } from './models.ts';
 import { dateSchema, timestampSchema, uuidSchema } from './primitives.ts';
+import { STAGE_CODES } from './stages.ts';
 
-export const MAX_DAILY_RAIN_MM = 1_000;
+const MAX_DAILY_RAIN_MM = 1_000;
 
 const stageObservationSchema = z.object({
   kind: z.literal('stage'),
   date: dateSchema,
-  bbch: z.int('Choose a growth stage.').min(0).max(89),
+  bbch: z.literal(STAGE_CODES, 'Choose a growth stage from the list.'),
 });
 
 const rainObservationSchema = z.object({

@@ -9,11 +9,18 @@ const AREA_RELATIVE_TOLERANCE = 1e-9;
 /** Allows for clock skew, and for logging a spray while filling the tank. */
 const START_TIME_TOLERANCE_MS = 60 * 60_000;
 
+interface ValidationContext {
+  nowMs: number;
+  units: UnitSystem;
+  /** The server's current version, if the write is an edit. */
+  stored?: Pick<Operation, 'vineyard_id' | 'area_ha'>;
+}
+
 /** The validation that depends on the vineyard and the clock, shared by the form and the server. */
 export function findOperationErrors(
   operation: Pick<Operation, 'date' | 'start_time' | 'area_ha'>,
-  vineyard: Pick<Vineyard, 'area_ha' | 'time_zone'>,
-  { nowMs, units }: { nowMs: number; units: UnitSystem },
+  vineyard: Pick<Vineyard, 'id' | 'area_ha' | 'time_zone'>,
+  { nowMs, units, stored }: ValidationContext,
 ): FieldErrors {
   const errors: FieldErrors = {};
   const { date, start_time } = operation;
@@ -25,7 +32,10 @@ export function findOperationErrors(
   ) {
     errors.start_time = 'The start time cannot be in the future.';
   }
-  if (operation.area_ha > vineyard.area_ha * (1 + AREA_RELATIVE_TOLERANCE)) {
+  // An accepted area stays valid after the vineyard shrinks.
+  const isAreaAccepted =
+    stored?.vineyard_id === vineyard.id && stored.area_ha === operation.area_ha;
+  if (!isAreaAccepted && operation.area_ha > vineyard.area_ha * (1 + AREA_RELATIVE_TOLERANCE)) {
     errors.area_ha = `The area cannot be more than the vineyard's ${formatQuantity(vineyard.area_ha, 'ha', units, 4)}.`;
   }
   return errors;

@@ -27,7 +27,7 @@ export const targetSchema = targetInputSchema.extend({
   org_id: uuidSchema,
   /**
    * From the members' registers: tonnes per harvested hectare, mean Brix weighted by area, or the
-   * most spray days in one vineyard. Null without any such record.
+   * most whole-area spray passes in one vineyard. Null without any such record.
    */
   actual: z.number().nullable(),
   /** The number of member vineyards with a record that counts towards `actual`. */

@@ -99,6 +99,7 @@ export const vineyardSchema = vineyardInputSchema.extend({
   created_at: timestampSchema,
   /** The highest level among open alarms. */
   alarm_level: alarmLevelSchema.nullable(),
+  run_at: timestampSchema.nullable(),
   // The remaining fields are null until the first run that has weather data.
   data_as_of: timestampSchema.nullable(),
   bbch: z.int().nullable(),

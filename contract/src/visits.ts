@@ -32,8 +32,9 @@ export type VisitUpdate = z.input<typeof visitUpdateSchema>;
 
 export const visitSchema = visitInputSchema.extend({
   id: uuidSchema,
-  technician_id: uuidSchema,
-  technician_name: z.string(),
+  /** Null after the technician's account is deleted. */
+  technician_id: uuidSchema.nullable(),
+  technician_name: z.string().nullable(),
   status: visitStatusSchema,
   recommendation: z.string(),
   vineyard_name: z.string(),
