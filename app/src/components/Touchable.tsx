@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { MIN_TOUCH_SIZE } from '../theme';
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A `Pressable` with the minimum touch size and a pressed state. */
+export function Touchable({
+  role = 'button',
+  style,
+  ...pressableProps
+}: TouchableProps): ReactNode {
+  return (
+    <Pressable
+      {...pressableProps}
+      role={role}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  pressed: { opacity: 0.65 },
+});

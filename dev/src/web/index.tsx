@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { DevShell } from './DevShell.tsx';
+
+registerRootComponent(DevShell);
