@@ -24,6 +24,11 @@ describe('a forecast infection', () => {
     expect(infection).toMatchObject({ rain_mm: 18, wet_hours: 12, mean_temp_c: 14, peak: 0.872 });
   });
 
+  it('reports the mean temperature of the wet hours only', () => {
+    const periods = [storm, { from: '06-15T06', hours: 12, tempC: 28 }];
+    expect(runScenario({ now: '06-13T08', periods }).downy.reason.infection.mean_temp_c).toBe(14);
+  });
+
   it('moves a night deadline to the last daylight hour', () => {
     // The sun sets at 19:42 UTC at 45° N, 0° E in mid-June.
     const { downy } = runScenario({ now: '06-13T08', periods: [{ ...storm, from: '06-15T03' }] });

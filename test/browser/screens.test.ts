@@ -93,7 +93,7 @@ describe.each(VIEWPORTS)('at $width points', (viewport) => {
     await auditScreen(app, 'new-vineyards', 'No vineyards yet');
     await app.tapButton('Add your first vineyard');
     await app.tapButton('Save vineyard');
-    await auditScreen(app, 'new-vineyard-errors', 'Check the marked fields.');
+    await auditScreen(app, 'new-vineyard-errors', 'Enter a name.');
   });
 
   it('the dashboard passes the audit', async () => {

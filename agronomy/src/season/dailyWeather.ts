@@ -33,6 +33,7 @@ interface HourSummary {
   minTempC: number;
   maxTempC: number;
   meanTempC: number;
+  wetMeanTempC: number;
   rainMm: number;
   wetHourCount: number;
   knownTempCount: number;
@@ -45,6 +46,8 @@ export function summarizeHours(hours: SeasonHours, start: number, end: number): 
   let minTempC = Infinity;
   let maxTempC = -Infinity;
   let tempSum = 0;
+  let wetTempSum = 0;
+  let wetTempCount = 0;
   let rainMm = 0;
   let wetHourCount = 0;
   let knownTempCount = 0;
@@ -57,6 +60,10 @@ export function summarizeHours(hours: SeasonHours, start: number, end: number): 
       if (tempC > maxTempC) maxTempC = tempC;
       tempSum += tempC;
       knownTempCount++;
+      if (hours.leafState[hour] === LEAF_WET) {
+        wetTempSum += tempC;
+        wetTempCount++;
+      }
     }
     if (!Number.isNaN(hours.rainMm[hour])) {
       rainMm += hours.rainMm[hour];
@@ -70,6 +77,7 @@ export function summarizeHours(hours: SeasonHours, start: number, end: number): 
     minTempC,
     maxTempC,
     meanTempC,
+    wetMeanTempC: wetTempSum / wetTempCount,
     rainMm,
     wetHourCount,
     knownTempCount,

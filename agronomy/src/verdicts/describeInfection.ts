@@ -37,7 +37,7 @@ export function describeInfection(
     primary: period.isPrimary,
     rain_mm: roundToTenth(weather.rainMm),
     wet_hours: weather.wetHourCount,
-    mean_temp_c: roundOrNull(weather.meanTempC),
+    mean_temp_c: roundOrNull(weather.wetMeanTempC),
     powdery_index: period.powderyIndex,
     needs_cover: infection.exemption === null,
     protection: infection.status,

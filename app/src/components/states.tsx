@@ -32,7 +32,11 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
       <AppText color={palette.inkMuted} isCentred>
         {message}
       </AppText>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
     </View>
   );
 }
@@ -117,5 +121,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xl,
     paddingVertical: 2 * space.xl,
   },
+  action: { alignSelf: 'stretch', marginTop: space.sm },
   iconBackdrop: { padding: space.xl, borderRadius: radii.pill, backgroundColor: palette.outline },
 });

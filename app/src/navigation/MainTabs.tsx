@@ -12,7 +12,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { VineyardsScreen } from '../screens/vineyards/VineyardsScreen';
 import { VisitsScreen } from '../screens/visits/VisitsScreen';
 import type { MainTabParams } from './routes';
-import { createTabOptions, useTabBarOptions } from './tabOptions';
+import { createTabOptions, needsAttention, useTabBarOptions } from './tabOptions';
 import { useNotificationTaps } from './useNotificationTaps';
 
 type TabName = keyof MainTabParams;
@@ -38,7 +38,7 @@ const TAB_NAMES_BY_ROLE: Record<Role, TabName[]> = {
 export function MainTabs(): ReactNode {
   const role = useUser().role ?? 'grower';
   const tabBarOptions = useTabBarOptions();
-  const hasActiveAlarm = useAlarms().data?.some(({ state }) => state === 'active') ?? false;
+  const hasActiveAlarm = useAlarms().data?.some(needsAttention) ?? false;
   useNotificationTaps();
   return (
     <Tabs.Navigator screenOptions={tabBarOptions}>

@@ -1,4 +1,5 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type { Alarm } from '@rowrose/contract';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
@@ -19,6 +20,10 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
     tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
     sceneStyle: styles.scene,
   };
+}
+
+export function needsAttention({ state, low_since }: Alarm): boolean {
+  return state === 'active' && low_since === null;
 }
 
 export function createTabOptions(

@@ -1,4 +1,4 @@
-import { formatRelativeDay, formatRelativeTime } from '../dates.ts';
+import { formatRelativeTime } from '../dates.ts';
 import type { CoverageReason } from '../outputs/coverage.ts';
 import { joinParts } from '../text.ts';
 import {
@@ -25,7 +25,7 @@ export function formatCoverageAdvice(reason: CoverageReason, context: AdviceCont
       return {
         headline: reason.spray_by
           ? `Spray by ${formatRelativeTime(reason.spray_by, context)}`
-          : `Cover ends ${formatRelativeDay(reason.protection_end.time, context)}, plan the next pass`,
+          : `Plan the next ${formatDiseaseNames([reason.disease])} spray`,
         detail: joinParts([
           formatProtectionEnd(reason.protection_end, context),
           `That leaves the vines open to ${formatDiseaseNames([reason.disease])} ${formatOnDay(reason.exposure_start, context)}.`,

@@ -64,3 +64,8 @@
     width: 290px;
   }
 }
+
+/* react-native-web ignores thumbColor while a switch is on. */
+.dev-phone div:has(+ input[role='switch']) {
+  background: #fff !important;
+}

@@ -5,6 +5,13 @@ import { chromium } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, expect, inject } from 'vitest';
 import { setUpTestBackend } from '../../support/testBackend.ts';
 
+const EXPECTED_MESSAGES = [
+  // Chromium itself logs every refused or failed request.
+  'Failed to load resource',
+  // The segmented control library always requests the native driver, which a browser lacks.
+  'Animated: `useNativeDriver` is not supported',
+];
+
 function findChromium() {
   const candidates = process.env.PATH.split(delimiter).flatMap((directory) =>
     ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(directory, name)),
@@ -34,6 +41,8 @@ function createDriver(page) {
         .click(),
     tapOption: (name, role = 'radio') => page.getByRole(role, { name }).first().click(),
     openTab: (name) => page.getByRole('tab', { name }).click(),
+    returnToForeground: () =>
+      page.evaluate("document.dispatchEvent(new Event('visibilitychange'))"),
     fillField: (label, text) => findField(label).fill(text),
     selectOption: (label, optionLabel) => findField(label).selectOption({ label: optionLabel }),
     expectText: (text) =>
@@ -83,11 +92,9 @@ export function setUpBrowserApp() {
     const page = await context.newPage();
     page.on('pageerror', (error) => consoleProblems.push(error.message));
     page.on('console', (message) => {
-      // Chromium itself logs every refused or failed request.
-      const isProblem =
-        ['error', 'warning'].includes(message.type()) &&
-        !message.text().startsWith('Failed to load resource');
-      if (isProblem) consoleProblems.push(message.text());
+      const isProblem = ['error', 'warning'].includes(message.type());
+      if (isProblem && !EXPECTED_MESSAGES.some((text) => message.text().startsWith(text)))
+        consoleProblems.push(message.text());
     });
     await page.goto(`${inject('webUrl')}/?panel=off&api=${apiUrl}`);
     return { ...createDriver(page), apiUrl };

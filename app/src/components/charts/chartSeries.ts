@@ -16,6 +16,9 @@ interface RiskDay {
 /** The inner ticks are the warning and critical thresholds. */
 const RISK_TICKS = [0, 0.3, 0.6, 1];
 
+/** In metric units. Keeps a drizzle from filling the rain axis. */
+const MIN_BAR_AXIS_MAXIMUM = 10;
+
 /** Round bounds that contain all `values`. */
 function computeBounds(values: number[]): number[] {
   const min = values.length > 0 ? Math.min(...values) : 0;
@@ -62,6 +65,9 @@ export function createQuantitySeries(
     value === null ? null : convertFromMetric(value, unit, system),
   );
   const knownValues = values.filter((value) => value !== null);
-  const ticks = computeBounds(series.kind === 'bars' ? [0, ...knownValues] : knownValues);
+  const barBounds = [0, convertFromMetric(MIN_BAR_AXIS_MAXIMUM, unit, system)];
+  const ticks = computeBounds(
+    series.kind === 'bars' ? [...barBounds, ...knownValues] : knownValues,
+  );
   return { ...series, title: `${series.title} (${getUnitLabel(unit, system)})`, values, ticks };
 }

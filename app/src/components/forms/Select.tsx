@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { inputBox, inputText, palette, space } from '../../theme';
+import { inputBox, inputText, space } from '../../theme';
 import type { ChoiceProps } from '../Chips';
 import { PickerButton } from './PickerButton';
 

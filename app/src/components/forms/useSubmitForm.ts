@@ -1,5 +1,5 @@
-import { ApiError } from '@rowrose/contract';
-import { useRef, useState } from 'react';
+import { ApiError, type FieldErrors } from '@rowrose/contract';
+import { useEffect, useRef, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -19,6 +19,18 @@ export interface SubmitForm<Values extends FieldValues> {
   failure: string | null;
 }
 
+/** Errors of fields that the form lacks come last. */
+function sortByFieldOrder(
+  errors: FieldErrors,
+  fieldNames: string[],
+): [name: string, message: string][] {
+  function getPosition(path: string): number {
+    const index = fieldNames.indexOf(path.split('.')[0]);
+    return index < 0 ? fieldNames.length : index;
+  }
+  return Object.entries(errors).sort(([a], [b]) => getPosition(a) - getPosition(b));
+}
+
 /** A form whose parser errors and server errors both appear beside their fields. */
 export function useSubmitForm<Values extends FieldValues>(
   defaultValues: Values,
@@ -35,21 +47,27 @@ export function useSubmitForm<Values extends FieldValues>(
   // A double tap can arrive before the button has re-rendered as disabled.
   const isSubmittingRef = useRef(false);
 
+  useEffect(
+    () =>
+      methods.subscribe({
+        formState: { values: true },
+        callback: ({ type }) => type === 'change' && setFailure(null),
+      }),
+    [methods],
+  );
+
   function showError(error: unknown): void {
     if (hasStatus(error, 401)) signOut();
     const hasFields = error instanceof FormValidationError || error instanceof ApiError;
-    const fieldErrors = Object.entries((hasFields && error.fields) || {});
+    const fieldErrors = sortByFieldOrder(
+      (hasFields && error.fields) || {},
+      Object.keys(defaultValues),
+    );
     fieldErrors.forEach(([name, message], index) =>
       methods.setError(name as Path<Values>, { message }, { shouldFocus: index === 0 }),
     );
-    const isShownByField = fieldErrors.some(
-      ([name]) => methods.getValues(name as Path<Values>) !== undefined,
-    );
-    setFailure(
-      isShownByField
-        ? 'Check the marked fields.'
-        : (fieldErrors.at(0)?.[1] ?? getErrorMessage(error)),
-    );
+    // Repeated beside the submit button, since the field may be scrolled out of view.
+    setFailure(fieldErrors.at(0)?.[1] ?? getErrorMessage(error));
   }
 
   async function submitValues(): Promise<void> {

@@ -11,7 +11,7 @@ import {
   type DashboardTabParams,
   type StackProps,
 } from '../../navigation/routes';
-import { createTabOptions, useTabBarOptions } from '../../navigation/tabOptions';
+import { createTabOptions, needsAttention, useTabBarOptions } from '../../navigation/tabOptions';
 import { DashboardLoader } from './DashboardLoader';
 import { DiseasesTab } from './DiseasesTab';
 import { AbioticTab, InsectsTab, NutrientsTab, WeedsTab } from './IndicatorTabs';
@@ -35,7 +35,7 @@ export function DashboardScreen({ navigation, route }: StackProps<'Dashboard'>):
   const tabBarOptions = useTabBarOptions();
   const { data: alarms = [] } = useAlarms();
   const alarmedTabs = alarms
-    .filter((alarm) => alarm.vineyard_id === vineyardId && alarm.state === 'active')
+    .filter((alarm) => alarm.vineyard_id === vineyardId && needsAttention(alarm))
     .map(({ model }) => getDashboardTab(model));
 
   const subtitle =

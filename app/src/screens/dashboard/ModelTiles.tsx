@@ -62,7 +62,9 @@ function ModelTile({ result, isSelected }: { result: RiskResult; isSelected: boo
             <Row gap="xs">
               <Icon name={TONE_ICONS[level]} size="inline" color={tones[level].text} />
               <AppText variant="captionStrong" color={tones[level].text}>
-                {TONE_LABELS[level]}
+                {level === 'low' && result.reason.code === 'at_rest'
+                  ? 'At rest'
+                  : TONE_LABELS[level]}
               </AppText>
             </Row>
             {coverText !== null && <AppText variant="caption">{coverText}</AppText>}

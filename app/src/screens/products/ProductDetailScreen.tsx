@@ -33,7 +33,7 @@ const OPERATION_TYPE_BY_CATEGORY: Record<ProductCategory, OperationType> = {
 
 const SOURCE_NOTES: Record<Product['source'], string> = {
   starter:
-    'These are typical figures. Check your own label, and that the product is authorised in your country.',
+    'These figures are typical of French labels. Check your own label, and that the product is authorised in your country.',
   ephy: 'From the E-Phy register (ANSES), valid in France only. The maximum dose is the highest of any use, and the harvest interval the longest.',
   user: 'As you entered it.',
 };

@@ -12,6 +12,7 @@ import { useState, type ReactNode } from 'react';
 import { useCatalogue } from '../../api/productQueries';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chips';
 import { Row } from '../../components/layout';
@@ -97,7 +98,13 @@ export function ProductSearch({
           {areFiltersOpen && (
             <ProductFilterPanel catalogue={catalogue} filters={filters} onChange={setFilters} />
           )}
-          {products.length > 0 && (
+          {areFiltersOpen && (
+            <Button
+              label={`Show ${formatCount(products.length, 'product')}`}
+              onPress={() => setAreFiltersOpen(false)}
+            />
+          )}
+          {!areFiltersOpen && products.length > 0 && (
             <AppText variant="caption">{formatCount(products.length, 'product')}</AppText>
           )}
         </>

@@ -9,5 +9,5 @@ export function getCountryName(countryCode: string): string {
 export function describeOrigin({ source, country, edition }: Product): string {
   if (country && edition)
     return `${getCountryName(country)}, edition of ${formatFullDate(edition)}`;
-  return source === 'user' ? 'Your own product' : 'Generic, for any country';
+  return source === 'user' ? 'Your own product' : 'Generic product';
 }
