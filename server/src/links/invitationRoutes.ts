@@ -1,7 +1,6 @@
 import {
   createdInvitationSchema,
   createPageSchema,
-  idParamsSchema,
   invitationInputSchema,
   invitationSchema,
   linkSchema,
