@@ -6,6 +6,8 @@ export type Queryable = Pick<pg.Pool, 'query'>;
 
 const CONNECTION_TIMEOUT_MS = 15_000;
 
+const statementNames = new Map<string, string>();
+
 /** Returns values in the API's representation: numbers, `YYYY-MM-DD` dates and ISO timestamps. */
 function createTypeParsers(): pg.CustomTypesConfig {
   const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
@@ -54,12 +56,15 @@ export async function runInTransaction<Result>(
   }
 }
 
+/** Prepares `sql` once per connection, so it must be a constant. Planning often costs more than execution. */
 export async function queryRows<Row extends pg.QueryResultRow>(
   db: Queryable,
   sql: string,
   values: unknown[] = [],
 ): Promise<Row[]> {
-  return (await db.query<Row>(sql, values)).rows;
+  const name = statementNames.get(sql) ?? `statement_${statementNames.size}`;
+  statementNames.set(sql, name);
+  return (await db.query<Row>({ name, text: sql, values })).rows;
 }
 
 export async function queryOptionalRow<Row extends pg.QueryResultRow>(
