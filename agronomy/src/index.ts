@@ -5,7 +5,7 @@ export {
   type NotificationHistory,
   type NotificationTopic,
 } from './alarms/notifications.ts';
-export { clamp, HOURS_PER_DAY, MS_PER_DAY, MS_PER_HOUR, roundToTenth } from './numeric.ts';
+export { clampValue, HOURS_PER_DAY, MS_PER_DAY, MS_PER_HOUR, roundToTenth } from './numeric.ts';
 export { predictStages } from './phenology/predictStages.ts';
 export * from './runInput.ts';
 export { runModels, type RunResult } from './runModels.ts';

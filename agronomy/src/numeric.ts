@@ -9,7 +9,7 @@ export const SUM_TOLERANCE = 1e-6;
 export type Curve = readonly (readonly [x: number, y: number])[];
 
 /** Piecewise-linear interpolation, constant beyond the end points of `curve`. */
-export function interpolate(curve: Curve, x: number): number {
+export function interpolateCurve(curve: Curve, x: number): number {
   if (x <= curve[0][0]) return curve[0][1];
   for (let index = 1; index < curve.length; index++) {
     const upper = curve[index];
@@ -21,7 +21,7 @@ export function interpolate(curve: Curve, x: number): number {
   return curve[curve.length - 1][1];
 }
 
-export function clamp(value: number, min: number, max: number): number {
+export function clampValue(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
@@ -68,7 +68,7 @@ export function accumulateDegreeDays(
   const sums = new Float64Array(meanTempC.length);
   let sum = 0;
   for (let day = 0; day < sums.length; day++) {
-    sum += clamp(meanTempC[day], baseC, upperC) - baseC;
+    sum += clampValue(meanTempC[day], baseC, upperC) - baseC;
     sums[day] = sum;
   }
   return sums;

@@ -1,14 +1,14 @@
 import type { TextStyle, ViewStyle } from 'react-native';
 
 export const palette = {
-  leaf: '#228B22',
-  /** The green of text and behind white text: `leaf` has too little contrast in sunlight. */
-  vine: '#1A6B1A',
-  earth: '#8B6244',
-  page: '#F8FBF8',
+  brand: '#228B22',
+  /** The green of text and behind white text: `brand` has too little contrast in sunlight. */
+  brandStrong: '#1A6B1A',
+  iconAccent: '#8B6244',
+  pageBackground: '#F8FBF8',
   surface: '#FFFFFF',
-  ink: '#1C3D1C',
-  inkMuted: '#4A5C4A',
+  foreground: '#1C3D1C',
+  foregroundMuted: '#4A5C4A',
   placeholder: '#6B7280',
   outline: '#D9EAD3',
   outlineFaint: '#E8F5E8',
@@ -20,7 +20,7 @@ export const palette = {
   scrim: 'rgba(12, 28, 12, 0.5)',
 } as const;
 
-export const brandGradient = ['#1F7F1F', palette.vine] as const;
+export const brandGradient = ['#1F7F1F', palette.brandStrong] as const;
 
 /** `text` on `tint` has a contrast of at least 4.5. `mark` is for gauges and bars. */
 export const tones = {
@@ -51,8 +51,18 @@ export const textVariants = {
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 23 },
   bodyStrong: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
   label: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 19 },
-  secondary: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20, color: palette.inkMuted },
-  caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16, color: palette.inkMuted },
+  secondary: {
+    fontFamily: fonts.regular,
+    fontSize: 14,
+    lineHeight: 20,
+    color: palette.foregroundMuted,
+  },
+  caption: {
+    fontFamily: fonts.regular,
+    fontSize: 12,
+    lineHeight: 16,
+    color: palette.foregroundMuted,
+  },
   captionStrong: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
 
@@ -70,5 +80,5 @@ export const inputBox = {
 export const inputText = {
   fontFamily: fonts.regular,
   fontSize: 16,
-  color: palette.ink,
+  color: palette.foreground,
 } satisfies TextStyle;

@@ -1,6 +1,6 @@
 import { MODEL_LABELS } from './models.ts';
 import type { ProductCategory } from './products.ts';
-import { capitalize } from './text.ts';
+import { capitalizeText } from './text.ts';
 
 export const PRODUCT_CATEGORY_LABELS: Record<ProductCategory, string> = {
   protection: 'Crop protection',
@@ -12,5 +12,5 @@ const MODEL_LABEL_BY_TARGET = new Map<string, string>(Object.entries(MODEL_LABEL
 
 /** A target is a model name such as `downy`, or a snake_case pest name such as `erineum_mite`. */
 export function formatTarget(target: string): string {
-  return MODEL_LABEL_BY_TARGET.get(target) ?? capitalize(target.replace(/_/g, ' '));
+  return MODEL_LABEL_BY_TARGET.get(target) ?? capitalizeText(target.replace(/_/g, ' '));
 }

@@ -1,5 +1,5 @@
 import type { ModelContext } from '../modelContext.ts';
-import { interpolate, SUM_TOLERANCE, type Curve } from '../numeric.ts';
+import { interpolateCurve, SUM_TOLERANCE, type Curve } from '../numeric.ts';
 import { LEAF_WET, WETTING_RAIN_MM } from '../season/leafWetness.ts';
 import type { IndexRange, SeasonHours } from '../season/season.ts';
 import type { DiseaseModel, DiseaseRisk } from './diseaseModel.ts';
@@ -39,7 +39,7 @@ function isSusceptibleStage(bbch: number): boolean {
 }
 
 function computeScore(progress: number, bbch: number): number {
-  const score = interpolate(SCORE_BY_PROGRESS, progress);
+  const score = interpolateCurve(SCORE_BY_PROGRESS, progress);
   const infectsYoungBerries = progress >= 1 - SUM_TOLERANCE && bbch >= 61 && bbch <= 77;
   return infectsYoungBerries ? Math.max(score, MIN_YOUNG_BERRY_SCORE) : score;
 }
@@ -61,7 +61,7 @@ function computeRisk({ season: { hours, grid }, calendar }: ModelContext): Disea
       if (hours.leafState[hour] !== LEAF_WET) continue;
       const tempC = hours.tempC[hour];
       if (tempC >= MIN_TEMP_C && tempC <= MAX_TEMP_C)
-        progress += 1 / interpolate(REQUIRED_WET_HOURS_BY_TEMP_C, tempC);
+        progress += 1 / interpolateCurve(REQUIRED_WET_HOURS_BY_TEMP_C, tempC);
       const day = grid.dayOfHour[hour];
       const bbch = calendar.bbchByDay[day];
       if (day < calendar.harvestDay && isSusceptibleStage(bbch))

@@ -1,5 +1,5 @@
 import type { ModelContext } from '../modelContext.ts';
-import { interpolate, SUM_TOLERANCE, type Curve } from '../numeric.ts';
+import { interpolateCurve, SUM_TOLERANCE, type Curve } from '../numeric.ts';
 import { LEAF_WET } from '../season/leafWetness.ts';
 import type { IndexRange, SeasonHours } from '../season/season.ts';
 import { isDarkHour } from '../season/solar.ts';
@@ -39,7 +39,11 @@ export function forEachWetHourScore(
       if (tempC >= MIN_INFECTION_TEMP_C && tempC <= MAX_INFECTION_TEMP_C) degreeHours += tempC;
       rainMm += hours.rainMm[hour] || 0;
       const maxScore = rainMm >= MIN_SPLASH_RAIN_MM - SUM_TOLERANCE ? 1 : MAX_DEW_SCORE;
-      visit(hour, Math.min(maxScore, interpolate(SCORE_BY_DEGREE_HOURS, degreeHours)), spell.start);
+      visit(
+        hour,
+        Math.min(maxScore, interpolateCurve(SCORE_BY_DEGREE_HOURS, degreeHours)),
+        spell.start,
+      );
     }
   }
 }

@@ -1,5 +1,5 @@
 import type { ModelContext } from '../modelContext.ts';
-import { clamp, interpolate, type Curve } from '../numeric.ts';
+import { clampValue, interpolateCurve, type Curve } from '../numeric.ts';
 import { LEAF_WET } from '../season/leafWetness.ts';
 import type { DiseaseModel, DiseaseRisk } from './diseaseModel.ts';
 import { predictFixedSymptomDays } from './incubation.ts';
@@ -28,10 +28,10 @@ function isSusceptibleStage(bbch: number): boolean {
 
 function computeScore(wetHourCount: number, meanTempC: number): number {
   if (wetHourCount < MIN_WET_HOUR_COUNT || meanTempC >= LETHAL_TEMP_C) return 0;
-  const tempC = clamp(meanTempC, MIN_FITTED_TEMP_C, MAX_FITTED_TEMP_C);
+  const tempC = clampValue(meanTempC, MIN_FITTED_TEMP_C, MAX_FITTED_TEMP_C);
   const infectionIndex =
     -2.647866 + wetHourCount * (-0.374927 + 0.061601 * tempC - 0.001511 * tempC * tempC);
-  return interpolate(SCORE_BY_INFECTION_INDEX, infectionIndex);
+  return interpolateCurve(SCORE_BY_INFECTION_INDEX, infectionIndex);
 }
 
 function computeRisk({ season: { hours, grid }, calendar }: ModelContext): DiseaseRisk {

@@ -1,4 +1,4 @@
-import { clamp, HOURS_PER_DAY } from '../numeric.ts';
+import { clampValue, HOURS_PER_DAY } from '../numeric.ts';
 import type { Season } from '../season/season.ts';
 import type { SymptomDays } from './diseaseModel.ts';
 
@@ -57,7 +57,8 @@ export function predictBlackRotSymptomDays(
   let gdd = 0;
   while (gdd < BLACK_ROT_INCUBATION_GDD && day < projectedMeanTempC.length - 1) {
     day++;
-    gdd += clamp(projectedMeanTempC[day], BLACK_ROT_BASE_C, BLACK_ROT_UPPER_C) - BLACK_ROT_BASE_C;
+    gdd +=
+      clampValue(projectedMeanTempC[day], BLACK_ROT_BASE_C, BLACK_ROT_UPPER_C) - BLACK_ROT_BASE_C;
   }
   return { first: day, last: day };
 }

@@ -1,5 +1,11 @@
 import type { ModelContext } from '../modelContext.ts';
-import { clamp, findMaximum, interpolate, SUM_TOLERANCE, type Curve } from '../numeric.ts';
+import {
+  clampValue,
+  findMaximum,
+  interpolateCurve,
+  SUM_TOLERANCE,
+  type Curve,
+} from '../numeric.ts';
 import { isGrowingDay } from '../phenology/cropCalendar.ts';
 import { roundScore, WARNING_SCORE } from '../riskLevel.ts';
 import type { Season } from '../season/season.ts';
@@ -65,7 +71,7 @@ function updateIndex(
   const isHot =
     findMaximum(hours.tempC, grid.firstHourOfDay[day], grid.firstHourOfDay[day + 1]) >= HOT_TEMP_C;
   const penalty = hasEpidemicStarted && isHot ? PENALTY_POINTS : 0;
-  return clamp(index + FAVOURABLE_DAY_POINTS - penalty, 0, MAX_INDEX);
+  return clampValue(index + FAVOURABLE_DAY_POINTS - penalty, 0, MAX_INDEX);
 }
 
 function computeAscosporeScore({ days }: Season, day: number, bbch: number): number {
@@ -85,7 +91,7 @@ function computeRisk({ season, calendar }: ModelContext): DiseaseRisk {
     hasEpidemicStarted ||= index >= EPIDEMIC_START_INDEX;
 
     const bbch = calendar.bbchByDay[day];
-    const indexScore = interpolate(SCORE_BY_INDEX, index);
+    const indexScore = interpolateCurve(SCORE_BY_INDEX, index);
     const ascosporeScore = computeAscosporeScore(season, day, bbch);
     const score = roundScore(getStageFactor(bbch) * Math.max(indexScore, ascosporeScore));
     const start = season.grid.firstHourOfDay[day];

@@ -1,6 +1,6 @@
 import type { IndicatorResult, ReasonOf } from '@rowrose/contract';
 import type { ModelContext } from '../modelContext.ts';
-import { interpolate, type Curve } from '../numeric.ts';
+import { interpolateCurve, type Curve } from '../numeric.ts';
 import { isGrowingDay } from '../phenology/cropCalendar.ts';
 import type { Season } from '../season/season.ts';
 import { getHourTimestamp } from '../season/seasonGrid.ts';
@@ -21,8 +21,8 @@ const NEAR_FROST_SCORE_BY_TEMP_C: Curve = [
 ];
 
 function computeScore(tempC: number): number {
-  if (tempC <= FROST_TEMP_C) return interpolate(FROST_SCORE_BY_TEMP_C, tempC);
-  return tempC <= NEAR_FROST_TEMP_C ? interpolate(NEAR_FROST_SCORE_BY_TEMP_C, tempC) : 0;
+  if (tempC <= FROST_TEMP_C) return interpolateCurve(FROST_SCORE_BY_TEMP_C, tempC);
+  return tempC <= NEAR_FROST_TEMP_C ? interpolateCurve(NEAR_FROST_SCORE_BY_TEMP_C, tempC) : 0;
 }
 
 function findColdestHour({ hours: { tempC } }: Season, hours: number[]): number {

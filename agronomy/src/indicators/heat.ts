@@ -1,6 +1,6 @@
 import type { IndicatorResult, ReasonOf } from '@rowrose/contract';
 import type { ModelContext } from '../modelContext.ts';
-import { findMaximum, interpolate, type Curve } from '../numeric.ts';
+import { findMaximum, interpolateCurve, type Curve } from '../numeric.ts';
 import { isGrowingDay } from '../phenology/cropCalendar.ts';
 import type { Season } from '../season/season.ts';
 import { listExposedHours } from './exposedHours.ts';
@@ -33,7 +33,7 @@ function computeDayScore(season: Season, day: number): number {
   ) {
     hotHourCount = Math.max(hotHourCount, countHotHours(season, hour));
   }
-  return interpolate(SCORE_BY_HOT_HOUR_COUNT, hotHourCount);
+  return interpolateCurve(SCORE_BY_HOT_HOUR_COUNT, hotHourCount);
 }
 
 /** Describes the day of the longest hot spell among `hours`, else of the highest temperature. */
@@ -66,7 +66,7 @@ export function runHeat(context: ModelContext): IndicatorResult {
   const reason = hours.length > 0 ? createReason(season, hours) : null;
   return createIndicatorResult(context, {
     model: 'heat',
-    score: interpolate(SCORE_BY_HOT_HOUR_COUNT, reason?.hot_hours ?? 0),
+    score: interpolateCurve(SCORE_BY_HOT_HOUR_COUNT, reason?.hot_hours ?? 0),
     reason,
     getDayScore: (day) => (isGrowingDay(calendar, day) ? computeDayScore(season, day) : 0),
     getDayMeasure: (day) => season.days.maxTempC[day],

@@ -1,6 +1,6 @@
 import type { IndicatorResult, ReasonOf, Soil } from '@rowrose/contract';
 import type { ModelContext } from '../modelContext.ts';
-import { clamp, interpolate, type Curve } from '../numeric.ts';
+import { clampValue, interpolateCurve, type Curve } from '../numeric.ts';
 import { isGrowingDay } from '../phenology/cropCalendar.ts';
 import { roundScore, WARNING_SCORE } from '../riskLevel.ts';
 import { computeExtraterrestrialRadiation } from '../season/solar.ts';
@@ -69,11 +69,11 @@ function computeDepletionMm(context: ModelContext, capacityMm: number): Float64A
       days.maxTempC[day],
     );
     const cropMm =
-      interpolate(CROP_COEFFICIENT_BY_BBCH, context.calendar.bbchByDay[day]) * referenceMm;
+      interpolateCurve(CROP_COEFFICIENT_BY_BBCH, context.calendar.bbchByDay[day]) * referenceMm;
     // A day with unknown weather leaves the balance unchanged, apart from logged irrigation.
     const deficitMm = (cropMm - days.rainMm[day] || 0) - irrigationMm[day];
     const weight = irrigated && deficitMm > 0 ? IRRIGATED_DEFICIT_WEIGHT : 1;
-    depletionMm = clamp(depletionMm + weight * deficitMm, 0, capacityMm);
+    depletionMm = clampValue(depletionMm + weight * deficitMm, 0, capacityMm);
     depletionByDayMm[day] = depletionMm;
   }
   return depletionByDayMm;
@@ -89,7 +89,7 @@ export function runWater(context: ModelContext): IndicatorResult {
   const depletionMm = computeDepletionMm(context, capacityMm);
   const getDayScore = (day: number): number =>
     isGrowingDay(calendar, day)
-      ? interpolate(SCORE_BY_DEPLETION_FRACTION, depletionMm[day] / capacityMm)
+      ? interpolateCurve(SCORE_BY_DEPLETION_FRACTION, depletionMm[day] / capacityMm)
       : 0;
   const score = roundScore(getDayScore(today));
   const reason: ReasonOf<'water'> = {

@@ -1,5 +1,5 @@
 import type { PhenologyResult, StageDate } from '@rowrose/contract';
-import { accumulateDegreeDays, clamp, roundToTenth } from '../numeric.ts';
+import { accumulateDegreeDays, clampValue, roundToTenth } from '../numeric.ts';
 import { roundScore } from '../riskLevel.ts';
 import type { RunInput, RunVineyard } from '../runInput.ts';
 import type { Season } from '../season/season.ts';
@@ -40,7 +40,7 @@ function computeProgress({ sums, thresholds }: StagePrediction, day: number): nu
   const budSwellSum = thresholds[0].sum;
   const ripenessSum = thresholds[thresholds.length - 1].sum;
   if (sums[day] >= ripenessSum) return 1;
-  return roundScore(clamp((sums[day] - budSwellSum) / (ripenessSum - budSwellSum), 0, 1));
+  return roundScore(clampValue((sums[day] - budSwellSum) / (ripenessSum - budSwellSum), 0, 1));
 }
 
 export function runPhenology(

@@ -1,5 +1,5 @@
 import type { SugarEstimate } from '@rowrose/contract';
-import { interpolate, roundToTenth, type Curve } from '../numeric.ts';
+import { interpolateCurve, roundToTenth, type Curve } from '../numeric.ts';
 import type { RunOperation } from '../runInput.ts';
 
 /** A linear fit to the OIV refractometry table, within 0.03 °Brix from 18 to 24 °Brix. */
@@ -18,7 +18,7 @@ export function estimateSugar(
   )?.harvestBrix;
   if (measuredBrix) return { brix: measuredBrix, basis: 'measured' };
 
-  const brix = roundToTenth(convertToBrix(interpolate(sugarCurve, sugarGdd)));
+  const brix = roundToTenth(convertToBrix(interpolateCurve(sugarCurve, sugarGdd)));
   if (sugarGdd < sugarCurve[0][0]) return { brix, basis: 'below' };
   if (sugarGdd > sugarCurve[sugarCurve.length - 1][0]) return { brix, basis: 'above' };
   return { brix, basis: 'interpolated' };

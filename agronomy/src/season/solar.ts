@@ -1,4 +1,4 @@
-import { clamp, HOURS_PER_DAY, MS_PER_HOUR } from '../numeric.ts';
+import { clampValue, HOURS_PER_DAY, MS_PER_HOUR } from '../numeric.ts';
 import { getHourStartMs, type SeasonGrid } from './seasonGrid.ts';
 
 // Equations 21 to 25 of Allen et al. 1998 (FAO-56).
@@ -17,7 +17,7 @@ function computeDeclination(dayOfYear: number): number {
 }
 
 function computeSunsetHourAngle(latRadians: number, declination: number): number {
-  return Math.acos(clamp(-Math.tan(latRadians) * Math.tan(declination), -1, 1));
+  return Math.acos(clampValue(-Math.tan(latRadians) * Math.tan(declination), -1, 1));
 }
 
 /** Extraterrestrial radiation in MJ/m²/day. */

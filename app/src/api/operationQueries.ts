@@ -3,7 +3,7 @@ import type { InfiniteData, QueryClient, UseInfiniteQueryResult } from '@tanstac
 import { useMemo } from 'react';
 import { useApi } from '../auth/SessionProvider';
 import { useQueueEntries } from '../queue/queueContext';
-import { deduplicateBy } from '../utils/collections';
+import { deduplicateItems } from '../utils/collections';
 import { usePagedQuery } from './pages';
 
 type RegisterFilters = Pick<OperationQuery, 'type' | 'vineyard_id'>;
@@ -36,7 +36,7 @@ export function useRegister({ type, vineyard_id }: RegisterFilters = {}): {
     const deletedIds = entries
       .filter(({ action, refusal }) => action === 'delete' && !refusal)
       .map(({ operation }) => operation.id);
-    return deduplicateBy(
+    return deduplicateItems(
       [...entries.map(({ operation }) => operation), ...(storedOperations ?? [])],
       ({ id }) => id,
     )

@@ -77,7 +77,7 @@ export function InitialTile({ name }: { name: string }): ReactNode {
 export function IconCircle({ icon, tone }: { icon: IconName; tone?: Tone }): ReactNode {
   return (
     <View style={[styles.centred, styles.circle, tone && { backgroundColor: tones[tone].tint }]}>
-      <Icon name={icon} size="card" color={tone ? tones[tone].text : palette.vine} />
+      <Icon name={icon} size="card" color={tone ? tones[tone].text : palette.brandStrong} />
     </View>
   );
 }

@@ -19,9 +19,9 @@ interface ButtonProps extends ButtonAction {
 
 const LABEL_COLORS = {
   primary: palette.surface,
-  secondary: palette.vine,
+  secondary: palette.brandStrong,
   danger: tones.critical.text,
-  text: palette.vine,
+  text: palette.brandStrong,
 };
 
 export function Button({
@@ -57,7 +57,7 @@ export function Button({
 export function IconButton({ label, icon, onPress }: Required<ButtonAction>): ReactNode {
   return (
     <Touchable aria-label={label} style={styles.iconButton} onPress={() => onPress()}>
-      <Icon name={icon} size="card" color={palette.ink} />
+      <Icon name={icon} size="card" color={palette.foreground} />
     </Touchable>
   );
 }

@@ -19,7 +19,7 @@ export function Chip({
   role = 'button',
   isSelected = false,
 }: ChipProps): ReactNode {
-  const color = isSelected ? palette.surface : palette.ink;
+  const color = isSelected ? palette.surface : palette.foreground;
   return (
     <Touchable
       role={role}
@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: palette.surface,
   },
-  selected: { borderColor: palette.vine, backgroundColor: palette.vine },
+  selected: { borderColor: palette.brandStrong, backgroundColor: palette.brandStrong },
   scroller: { flexGrow: 0, marginHorizontal: -space.lg },
   options: { gap: space.sm, paddingHorizontal: space.lg },
 });

@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 export function ExternalLink({ label, url }: { label: string; url: string }): ReactNode {
   return (
     <Touchable role="link" onPress={() => void Linking.openURL(url)}>
-      <AppText variant="captionStrong" color={palette.vine} style={styles.label}>
+      <AppText variant="captionStrong" color={palette.brandStrong} style={styles.label}>
         {label}
       </AppText>
     </Touchable>

@@ -19,6 +19,6 @@ interface IconProps {
 }
 
 /** Decorative: the text or label beside it carries the meaning. */
-export function Icon({ name, size = 'action', color = palette.earth }: IconProps): ReactNode {
+export function Icon({ name, size = 'action', color = palette.iconAccent }: IconProps): ReactNode {
   return <Ionicons aria-hidden name={name} size={iconSize[size]} color={color} />;
 }

@@ -104,7 +104,7 @@ export function useBottomInset(): number {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: palette.page },
+  screen: { flex: 1, backgroundColor: palette.pageBackground },
   header: {
     borderBottomWidth: 2,
     borderBottomColor: palette.outline,

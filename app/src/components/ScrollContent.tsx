@@ -16,8 +16,8 @@ export function useRefreshControl(): ReactElement<RefreshControlProps> {
     <RefreshControl
       refreshing={isRefreshing}
       onRefresh={handleRefresh}
-      tintColor={palette.vine}
-      colors={[palette.vine]}
+      tintColor={palette.brandStrong}
+      colors={[palette.brandStrong]}
     />
   );
 }

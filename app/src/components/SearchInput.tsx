@@ -14,7 +14,7 @@ interface SearchInputProps {
 export function SearchInput({ label, value, onChange }: SearchInputProps): ReactNode {
   return (
     <Row style={styles.box}>
-      <Icon name="search-outline" color={palette.inkMuted} />
+      <Icon name="search-outline" color={palette.foregroundMuted} />
       <TextInput
         aria-label={label}
         placeholder={label}

@@ -8,7 +8,7 @@ const FONT_STYLE = {
   fontFamily: fonts.semibold,
   fontWeight: 'normal',
   fontSize: 13,
-  color: palette.inkMuted,
+  color: palette.foregroundMuted,
 } as const;
 
 export function Segments<Value extends string>({
@@ -27,7 +27,7 @@ export function Segments<Value extends string>({
         backgroundColor={palette.outlineFaint}
         tintColor={palette.surface}
         fontStyle={FONT_STYLE}
-        activeFontStyle={{ ...FONT_STYLE, color: palette.vine }}
+        activeFontStyle={{ ...FONT_STYLE, color: palette.brandStrong }}
         style={styles.control}
       />
     </View>

@@ -70,7 +70,7 @@ export function LinkRow({
     <Touchable onPress={onPress}>
       <ListRow
         {...rowProps}
-        trailing={<Icon name="chevron-forward-outline" color={palette.ink} />}
+        trailing={<Icon name="chevron-forward-outline" color={palette.foreground} />}
       />
     </Touchable>
   );
@@ -82,7 +82,7 @@ interface ToggleRowProps extends RowText {
 }
 
 export function SwitchRow({ isOn, onChange, ...text }: ToggleRowProps): ReactNode {
-  const trackColor = { false: palette.inputOutline, true: palette.vine };
+  const trackColor = { false: palette.inputOutline, true: palette.brandStrong };
   return (
     <ListRow
       {...text}
@@ -113,7 +113,7 @@ export function ChoiceRow({
   const icon = CHOICE_ICONS[role][isOn ? 'on' : 'off'];
   return (
     <Touchable role={role} aria-checked={isOn} onPress={() => onChange(!isOn)}>
-      <ListRow {...text} leading={<Icon name={icon} size="card" color={palette.vine} />} />
+      <ListRow {...text} leading={<Icon name={icon} size="card" color={palette.brandStrong} />} />
     </Touchable>
   );
 }

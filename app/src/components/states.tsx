@@ -24,12 +24,12 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
   return (
     <View style={styles.state}>
       <View style={styles.iconBackdrop}>
-        <Icon name={icon} size="empty" color={palette.vine} />
+        <Icon name={icon} size="empty" color={palette.brandStrong} />
       </View>
       <AppText role="heading" variant="title" isCentred>
         {title}
       </AppText>
-      <AppText color={palette.inkMuted} isCentred>
+      <AppText color={palette.foregroundMuted} isCentred>
         {message}
       </AppText>
       {action && (
@@ -44,8 +44,8 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
 export function LoadingState({ message = 'Loading…' }: { message?: string }): ReactNode {
   return (
     <View style={styles.state}>
-      <ActivityIndicator aria-label="Loading" size="large" color={palette.vine} />
-      <AppText color={palette.inkMuted} isCentred>
+      <ActivityIndicator aria-label="Loading" size="large" color={palette.brandStrong} />
+      <AppText color={palette.foregroundMuted} isCentred>
         {message}
       </AppText>
     </View>

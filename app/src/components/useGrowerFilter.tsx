@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useVineyards } from '../api/vineyardQueries';
 import { useUser } from '../auth/SessionProvider';
-import { deduplicateBy } from '../utils/collections';
+import { deduplicateItems } from '../utils/collections';
 import { ChipFilter } from './Chips';
 import { Select } from './forms/Select';
 
@@ -17,7 +17,7 @@ export function useGrowerFilter(): GrowerFilter {
   const { role } = useUser();
   const { data: vineyards = [] } = useVineyards();
   const [selectedId, setSelectedId] = useState('');
-  const growers = deduplicateBy(vineyards, ({ owner_id }) => owner_id)
+  const growers = deduplicateItems(vineyards, ({ owner_id }) => owner_id)
     .map(({ owner_id, owner_name }) => ({ value: owner_id, label: owner_name }))
     .sort((a, b) => a.label.localeCompare(b.label));
   // The selected grower's link can end.

@@ -48,7 +48,7 @@ export function NativeDateTimeInput({
         <DateTimePicker
           {...pickerProps}
           display={mode === 'date' ? 'inline' : 'spinner'}
-          accentColor={palette.vine}
+          accentColor={palette.brandStrong}
           themeVariant="light"
         />
       )}

@@ -11,7 +11,7 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
   const insets = useSafeAreaInsets();
   return {
     headerShown: false,
-    tabBarActiveTintColor: palette.vine,
+    tabBarActiveTintColor: palette.brandStrong,
     tabBarInactiveTintColor: palette.placeholder,
     tabBarLabelPosition: 'below-icon',
     // Six labels fill a 360-point screen, so scaling would truncate them.
@@ -43,7 +43,7 @@ export function createTabOptions(
 }
 
 const styles = StyleSheet.create({
-  scene: { backgroundColor: palette.page },
+  scene: { backgroundColor: palette.pageBackground },
   bar: { borderTopWidth: 2, borderColor: palette.outline, backgroundColor: palette.surface },
   label: {
     marginHorizontal: -space.sm,

@@ -4,7 +4,7 @@ import type { Reason } from '../outputs/modelOutputs.ts';
 import type { PhenologyReason } from '../outputs/phenology.ts';
 import type { RestCause } from '../outputs/verdicts.ts';
 import { formatStage } from '../stages.ts';
-import { capitalize, formatList, joinParts } from '../text.ts';
+import { capitalizeText, formatList, joinParts } from '../text.ts';
 import { formatCoverageAdvice } from './coverageAdvice.ts';
 import {
   formatLowRiskAdvice,
@@ -55,7 +55,7 @@ function formatDataGap(reason: DataGapReason, context: AdviceContext): string {
   if (!reason.since) return 'No weather data has arrived yet.';
   const since = formatRelativeTime(reason.since, context);
   if (reason.code === 'data_stale') return `There is no fresh weather data since ${since}.`;
-  return `${capitalize(formatList(reason.variables))} data is missing from ${since}.`;
+  return `${capitalizeText(formatList(reason.variables))} data is missing from ${since}.`;
 }
 
 /** Converts a stored reason to user-facing text for the time, zone and units in `context`. */

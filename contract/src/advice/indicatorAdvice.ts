@@ -6,7 +6,7 @@ import {
 } from '../dates.ts';
 import { formatCount } from '../numbers.ts';
 import type { ReasonOf } from '../outputs/modelOutputs.ts';
-import { capitalize, joinParts } from '../text.ts';
+import { capitalizeText, joinParts } from '../text.ts';
 import { formatQuantity } from '../units.ts';
 import { formatAtTime, formatOnDay, formatProtectionEnd } from './phrases.ts';
 import type { Advice, AdviceContext } from './types.ts';
@@ -34,7 +34,7 @@ export function formatInsectAdvice(reason: ReasonOf<'insect'>, context: AdviceCo
     return { headline: 'Past the last peak of the season', detail: joinParts([total, protection]) };
 
   const eventName = INSECT_EVENT_NAMES[insect].at(event.number - 1) ?? `generation ${event.number}`;
-  const expectation = `${capitalize(eventName)} is expected around ${formatQuantity(event.degree_days, 'degree_days', context.units)}.`;
+  const expectation = `${capitalizeText(eventName)} is expected around ${formatQuantity(event.degree_days, 'degree_days', context.units)}.`;
   if (!event.active)
     return { headline: 'No action needed', detail: joinParts([total, expectation, protection]) };
   return {

@@ -1,5 +1,5 @@
 import {
-  clamp,
+  clampValue,
   createHourlyWeather,
   estimateMeanTempC,
   HOURS_PER_DAY,
@@ -58,7 +58,7 @@ export function generateWeather({ lat, lon, startMs, endMs }: WeatherRequest): H
 
     weather.tempC[hour] = roundToTenth(tempC);
     weather.rhPct[hour] = Math.round(
-      clamp((100 * computeVapourPressure(dewPointC)) / computeVapourPressure(tempC), 20, 100),
+      clampValue((100 * computeVapourPressure(dewPointC)) / computeVapourPressure(tempC), 20, 100),
     );
     weather.rainMm[hour] = roundToTenth(rainMm);
     weather.windMs[hour] = roundToTenth(

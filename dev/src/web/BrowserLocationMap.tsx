@@ -33,7 +33,7 @@ export function BrowserLocationMap({ coordinates, onChange }: LocationMapProps):
           cx="50%"
           cy="50%"
           r="9"
-          fill={palette.vine}
+          fill={palette.brandStrong}
           stroke={palette.surface}
           strokeWidth="3"
         />
@@ -44,7 +44,7 @@ export function BrowserLocationMap({ coordinates, onChange }: LocationMapProps):
         textAnchor="middle"
         fontFamily={fonts.regular}
         fontSize="12"
-        fill={palette.inkMuted}
+        fill={palette.foregroundMuted}
       >
         The phone shows a satellite map here
       </text>

@@ -1,5 +1,5 @@
 import {
-  capitalize,
+  capitalizeText,
   EXPORT_KIND_LABELS,
   formatCoordinates,
   formatFullDate,
@@ -94,7 +94,7 @@ function createAlarmRow(
     MODEL_LABELS[model],
     formatDate(opened_at),
     closed_at ? formatDate(closed_at) : 'Still open',
-    capitalize(peak_level),
+    capitalizeText(peak_level),
   ];
 }
 
@@ -119,7 +119,7 @@ function listTables({ kind }: ExportJob, section: VineyardSection, units: UnitSy
       rows: section.stages.map(({ bbch, date, basis }) => [
         formatStage(bbch),
         formatFullDate(date),
-        capitalize(basis),
+        capitalizeText(basis),
       ]),
       emptyText: 'No growth stages on record for this period.',
     },

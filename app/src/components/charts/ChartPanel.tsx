@@ -32,7 +32,9 @@ const MAX_BAR_WIDTH = 14;
 const MAX_MARKER_LABEL_LENGTH = 18;
 
 export function ChartLabel(props: TextProps): ReactNode {
-  return <Text fontFamily={fonts.regular} fontSize={11} fill={palette.inkMuted} {...props} />;
+  return (
+    <Text fontFamily={fonts.regular} fontSize={11} fill={palette.foregroundMuted} {...props} />
+  );
 }
 
 function truncateLabel(label: string): string {

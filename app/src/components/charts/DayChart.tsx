@@ -1,5 +1,5 @@
 import {
-  capitalize,
+  capitalizeText,
   countDaysBetween,
   formatRelativeDay,
   formatWeekdayInitial,
@@ -96,7 +96,7 @@ export function DayChart({
   const nowX = axis.getX(todayIndex);
   const selectedIndex = Math.max(0, Math.min(dates.length - 1, touchedIndex ?? todayIndex));
   const formatReadOut = (dayIndex: number): string =>
-    `${capitalize(formatRelativeDay(dates[dayIndex], context))}: ${describeDay(dayIndex)}`;
+    `${capitalizeText(formatRelativeDay(dates[dayIndex], context))}: ${describeDay(dayIndex)}`;
   const selectTouchedDay = ({ nativeEvent }: GestureResponderEvent): void =>
     setTouchedIndex(Math.floor((nativeEvent.locationX - AXIS_WIDTH) / dayWidth));
 
@@ -134,7 +134,7 @@ export function DayChart({
               x2={nowX}
               y1={plotBand.y}
               y2={plotBottom}
-              stroke={palette.ink}
+              stroke={palette.foreground}
               strokeOpacity={0.7}
             />
             <ChartLabel x={nowX} y={TOP_LABEL_HEIGHT} textAnchor="middle" fontFamily={fonts.bold}>

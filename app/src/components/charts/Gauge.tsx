@@ -46,7 +46,7 @@ export function Gauge({
           textAnchor="middle"
           fontFamily={fonts.bold}
           fontSize={24}
-          fill={palette.ink}
+          fill={palette.foreground}
         >
           {isKnown ? text : '?'}
         </Text>

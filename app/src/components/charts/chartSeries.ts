@@ -49,7 +49,7 @@ export function createCoverSeries(values: number[], markers: ChartSeries['marker
     kind: 'area',
     height: 56,
     values,
-    color: palette.leaf,
+    color: palette.brand,
     ticks: [0, 0.5, 1],
     markers,
   };

@@ -22,7 +22,7 @@ export function PickerButton({
     <Touchable aria-label={label} aria-valuetext={text} style={inputBox} onPress={handlePress}>
       <Row justify="space-between">
         <AppText>{text}</AppText>
-        <Icon name={icon} color={palette.inkMuted} />
+        <Icon name={icon} color={palette.foregroundMuted} />
       </Row>
     </Touchable>
   );

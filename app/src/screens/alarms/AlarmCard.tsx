@@ -61,7 +61,7 @@ export function AlarmCard({ alarm }: { alarm: Alarm }): ReactNode {
           <IconLine
             icon="checkmark-done-outline"
             variant="label"
-            color={palette.inkMuted}
+            color={palette.foregroundMuted}
             text="Acknowledged"
           />
         )}

@@ -2,7 +2,7 @@ import { formatStage, type Vineyard } from '@rowrose/contract';
 import { useState, type ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { Select } from '../../components/forms/Select';
-import { deduplicateBy } from '../../utils/collections';
+import { deduplicateItems } from '../../utils/collections';
 
 interface LotFilter {
   filterControls: ReactNode;
@@ -24,7 +24,7 @@ export function useLotFilter(vineyards: Vineyard[]): LotFilter {
   const [varietyId, setVarietyId] = useState('');
   const [stage, setStage] = useState('');
   const [minBrix, setMinBrix] = useState('');
-  const varietyOptions = deduplicateBy(vineyards, ({ variety_id }) => variety_id).map(
+  const varietyOptions = deduplicateItems(vineyards, ({ variety_id }) => variety_id).map(
     ({ variety_id, variety_name }) => ({ value: variety_id, label: variety_name }),
   );
   const stageOptions = [...new Set(vineyards.flatMap(({ bbch }) => bbch ?? []))]

@@ -27,7 +27,7 @@ export function DiseaseTimeline({
   const sprayMarkers = sprays.map(({ date, product_name }) => ({
     index: dates.indexOf(date),
     label: product_name,
-    color: palette.vine,
+    color: palette.brandStrong,
   }));
   const seriesList: ChartSeries[] = [
     createQuantitySeries(

@@ -129,7 +129,7 @@ function ChartCard({ result: { model, series } }: { result: IndicatorResult }): 
       title: measure,
       kind: 'line',
       height: 56,
-      color: palette.earth,
+      color: palette.iconAccent,
       values: series.map((day) => day.measure),
     },
     unit,

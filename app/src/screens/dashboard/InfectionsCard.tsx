@@ -1,5 +1,5 @@
 import {
-  capitalize,
+  capitalizeText,
   formatDayAndMonth,
   formatInfectionWeather,
   formatRelativeDay,
@@ -62,7 +62,7 @@ function InfectionRow({
   return (
     <ListRow
       icon={isCovered ? 'shield-checkmark-outline' : 'shield-outline'}
-      title={capitalize(
+      title={capitalizeText(
         isDaily ? formatDays(infection, context) : formatRelativeTime(infection.start, context),
       )}
       badge={<Badge tone={infection.level} />}
@@ -71,7 +71,7 @@ function InfectionRow({
         {describeProtection(infection, !isPast(infection.start, context))}
       </AppText>
       <AppText variant="secondary">
-        {capitalize(formatInfectionWeather(infection, context.units))}
+        {capitalizeText(formatInfectionWeather(infection, context.units))}
       </AppText>
       {!isCovered && <AppText variant="secondary">Symptoms due {symptomDates}</AppText>}
     </ListRow>

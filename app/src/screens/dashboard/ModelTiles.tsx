@@ -99,6 +99,6 @@ export function ModelTiles({
 const styles = StyleSheet.create({
   tile: { flexBasis: '45%', flexGrow: 1 },
   card: { flexGrow: 1, gap: space.xs, padding: space.md, borderWidth: 2 },
-  selected: { borderColor: palette.vine },
+  selected: { borderColor: palette.brandStrong },
   figures: { gap: 0 },
 });

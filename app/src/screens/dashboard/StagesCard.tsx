@@ -37,7 +37,7 @@ export function StagesCard({
             <Icon
               name={bbch <= currentBbch ? 'checkmark-circle' : 'ellipse-outline'}
               size="card"
-              color={bbch <= currentBbch ? palette.vine : palette.inputOutline}
+              color={bbch <= currentBbch ? palette.brandStrong : palette.inputOutline}
             />
             <Column isFlexible>
               <AppText variant="label">

@@ -24,7 +24,7 @@ export function VerdictCard(): ReactNode {
         <IconLine
           icon="time-outline"
           variant="label"
-          color={palette.inkMuted}
+          color={palette.foregroundMuted}
           text={advice.window}
         />
       )}
@@ -33,7 +33,7 @@ export function VerdictCard(): ReactNode {
           key={note}
           icon="flask-outline"
           variant="label"
-          color={palette.inkMuted}
+          color={palette.foregroundMuted}
           text={note}
         />
       ))}

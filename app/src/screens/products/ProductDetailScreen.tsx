@@ -1,5 +1,5 @@
 import {
-  capitalize,
+  capitalizeText,
   formatCount,
   formatQuantity,
   formatTarget,
@@ -47,12 +47,12 @@ function LabelCard({ product }: { product: Product }): ReactNode {
   return (
     <Card title="Label">
       <FactRow label="Category" value={PRODUCT_CATEGORY_LABELS[product.category]} />
-      <FactRow label="Function" value={capitalize(product.functions.join(', '))} />
+      <FactRow label="Function" value={capitalizeText(product.functions.join(', '))} />
       <FactRow label="Active substance" value={product.active_substances.join(' + ')} />
       <FactRow label="Concentration" value={product.concentration} />
       <FactRow label="As elements" value={joinParts(nutrients, ', ')} />
       <FactRow label="Formulation" value={product.formulation} />
-      <FactRow label="Mobility" value={mobility && capitalize(mobility)} />
+      <FactRow label="Mobility" value={mobility && capitalizeText(mobility)} />
       <FactRow label="Mode of action" value={product.mode_of_action} />
       <FactRow
         label="Maximum dose"

@@ -1,5 +1,5 @@
 import {
-  capitalize,
+  capitalizeText,
   formatTarget,
   listFilterValues,
   PRODUCT_CATEGORY_LABELS,
@@ -56,7 +56,7 @@ export function ProductFilterPanel({
   }));
   return (
     <Card>
-      {LIST_FILTERS.map(({ name, label, formatValue = capitalize }) => (
+      {LIST_FILTERS.map(({ name, label, formatValue = capitalizeText }) => (
         <FieldFrame key={name} label={label}>
           <Select
             label={label}

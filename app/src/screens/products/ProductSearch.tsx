@@ -1,5 +1,5 @@
 import {
-  capitalize,
+  capitalizeText,
   filterProducts,
   formatCount,
   formatTarget,
@@ -36,7 +36,7 @@ function ProductCard({ product, onPress }: { product: Product; onPress: () => vo
         badge={product.withdrawn && <Badge tone="warning" label="Withdrawn" />}
         onPress={onPress}
       >
-        {traits !== '' && <AppText variant="secondary">{capitalize(traits)}</AppText>}
+        {traits !== '' && <AppText variant="secondary">{capitalizeText(traits)}</AppText>}
         {product.targets.length > 0 && (
           <AppText variant="label">{product.targets.map(formatTarget).join(', ')}</AppText>
         )}

@@ -31,7 +31,7 @@ export function WelcomeLayout<Values extends FieldValues>({
           <AppText role="heading" variant="display" isCentred>
             {title}
           </AppText>
-          <AppText color={palette.inkMuted} isCentred>
+          <AppText color={palette.foregroundMuted} isCentred>
             {message}
           </AppText>
         </View>
@@ -42,7 +42,7 @@ export function WelcomeLayout<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: palette.page },
+  screen: { flex: 1, backgroundColor: palette.pageBackground },
   introduction: {
     alignItems: 'center',
     gap: space.md,

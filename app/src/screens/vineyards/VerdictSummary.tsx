@@ -25,7 +25,7 @@ function CountTile({
           <AppText variant="screenTitle" color={tones[tone].text}>
             {count ?? '?'}
           </AppText>
-          <AppText variant="label" color={palette.inkMuted}>
+          <AppText variant="label" color={palette.foregroundMuted}>
             {label}
           </AppText>
         </Column>

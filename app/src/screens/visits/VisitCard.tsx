@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import {
-  capitalize,
+  capitalizeText,
   formatRelativeDay,
   MODEL_LABELS,
   type Visit,
@@ -44,7 +44,7 @@ export function VisitCard({ visit }: { visit: Visit }): ReactNode {
       <IconLine
         icon="calendar-outline"
         variant="label"
-        text={capitalize(formatRelativeDay(visit.date, context))}
+        text={capitalizeText(formatRelativeDay(visit.date, context))}
       />
       {visit.reason !== '' && <IconLine icon="document-text-outline" text={visit.reason} />}
       {alarm && (

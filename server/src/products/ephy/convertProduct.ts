@@ -1,5 +1,5 @@
 import {
-  capitalize,
+  capitalizeText,
   formatNumber,
   type DoseUnit,
   type LabelUse,
@@ -123,7 +123,7 @@ export function convertProduct(row: ProductRow, useRows: UseRow[], edition: stri
     category: functions.includes('herbicide') ? 'herbicide' : 'protection',
     functions,
     active_substances: ingredients.map(
-      ({ frenchName }) => findSubstance(frenchName)?.name ?? capitalize(frenchName),
+      ({ frenchName }) => findSubstance(frenchName)?.name ?? capitalizeText(frenchName),
     ),
     formulation: translateTerm(row.formulation),
     concentration: ingredients.map(({ concentration }) => concentration).join(' + '),
