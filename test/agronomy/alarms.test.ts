@@ -103,6 +103,21 @@ describe('notifications', () => {
     ]);
   });
 
+  it('are repeated when the deadline moves a day forward', () => {
+    const { runStep } = createAlarmTracker();
+    runStep({ now: '06-13T08', periods: [storm] });
+    expect(runStep({ now: '06-13T09', periods: [{ ...storm, from: '06-13T18' }] }).topics).toEqual([
+      'spray',
+    ]);
+  });
+
+  it('are not repeated when a disease that the pass already names gets its own order', () => {
+    const { runStep } = createAlarmTracker();
+    // The downy infection starts on 15 June at 00:00, and the black rot infection at 04:00.
+    runStep({ now: '06-12T00', periods: [storm] });
+    expect(runStep({ now: '06-12T06', periods: [storm] }).topics).toEqual(['black_rot']);
+  });
+
   it('are not repeated when a forecast storm vanishes and returns', () => {
     const { runStep } = createAlarmTracker();
     runStep({ now: '06-13T08', periods: [storm] });

@@ -87,6 +87,15 @@ describe('a forecast infection', () => {
     );
   });
 
+  it('is not met by a spray that an earlier rain has already washed off', () => {
+    const periods = [{ from: '06-13T10', hours: 1, rainMm: 8 }, storm];
+    const operations = [createSpray('06-13T08', { rainfastnessMm: 5 })];
+    expect(runScenario({ now: '06-13T14', periods, operations }).downy.reason).toMatchObject({
+      code: 'spray_before',
+      gap: { kind: 'washed_off' },
+    });
+  });
+
   it('names the other diseases that the same pass should cover', () => {
     expect(runScenario({ now: '06-13T08', periods: [storm] }).verdict.targets).toEqual([
       'downy',
@@ -132,6 +141,17 @@ describe('an unprotected infection', () => {
     expect(runScenario({ now: '06-15T08', periods: [storm] }).downy.reason.code).toBe(
       'spray_when_dry',
     );
+  });
+
+  it('is reported within the order for a later storm', () => {
+    const { downy } = runScenario({
+      now: '06-15T08',
+      periods: [storm, { ...storm, from: '06-17T18' }],
+    });
+    expect(downy.reason).toMatchObject({
+      code: 'spray_before',
+      exposed_infection_start: formatTimestamp('06-15T00'),
+    });
   });
 
   it('resolves the alarm but leaves "scout" after a late spray', () => {
@@ -195,7 +215,10 @@ describe('a long rain', () => {
       periods: [{ ...storm, hours: 23 }],
       operations,
     });
-    expect(downy.infections[0].protection).toBe('protected');
+    expect(downy.reason).toMatchObject({
+      cause: 'began_protected',
+      infection: { protection: 'protected' },
+    });
   });
 });
 

@@ -9,10 +9,12 @@ export interface NotificationHistory {
   seasonYear: number;
   /** Diseases that have had their first alarm of the season. */
   alarmedDiseases: Disease[];
-  /** Diseases whose verdict was `spray` in the previous run. */
+  /** The targets of the previous run's verdict. */
   orderedDiseases: Disease[];
   /** The last notification of a spray order, per disease. */
   orderNotifiedAtMs: Partial<Record<Disease, number>>;
+  /** The deadline in the last notification of a spray order. */
+  notifiedDeadlineMs: number;
 }
 
 /** `spray` is the vineyard's spray order; the other values are alarm models. */
@@ -20,6 +22,9 @@ export type NotificationTopic = 'spray' | AlarmModel;
 
 /** An order that vanishes and returns with forecast revisions is notified once in this period. */
 const ORDER_COOLDOWN_MS = 48 * MS_PER_HOUR;
+
+/** A deadline that moves forward by this much is notified again. */
+const DEADLINE_ADVANCE_MS = 6 * MS_PER_HOUR;
 
 function isNewOrder(
   { assessment, result }: DiseaseRun,
@@ -41,32 +46,55 @@ function isNotifiable({ kind, alarm }: AlarmChange, history: NotificationHistory
   return !history.alarmedDiseases.some((disease) => disease === alarm.model);
 }
 
+function isOrderNotifiable(run: RunResult, history: NotificationHistory, nowMs: number): boolean {
+  if (run.verdict.kind !== 'spray') return false;
+  if (getDeadlineMs(run, nowMs) <= history.notifiedDeadlineMs - DEADLINE_ADVANCE_MS) return true;
+  return run.diseaseRuns.some(
+    (diseaseRun) =>
+      diseaseRun.result.verdict.kind === 'spray' && isNewOrder(diseaseRun, history, nowMs),
+  );
+}
+
+function getDeadlineMs({ verdict }: RunResult, nowMs: number): number {
+  return verdict.by ? Date.parse(verdict.by) : nowMs;
+}
+
+function createEmptyHistory(seasonYear: number): NotificationHistory {
+  return {
+    seasonYear,
+    alarmedDiseases: [],
+    orderedDiseases: [],
+    orderNotifiedAtMs: {},
+    notifiedDeadlineMs: 0,
+  };
+}
+
 export function planNotifications(
   run: RunResult,
   changes: AlarmChange[],
-  previousHistory: NotificationHistory | null,
+  storedHistory: NotificationHistory | null,
   nowMs: number,
 ): { topics: NotificationTopic[]; history: NotificationHistory } {
   const seasonYear = run.season.grid.year;
-  const history: NotificationHistory =
-    previousHistory?.seasonYear === seasonYear
-      ? previousHistory
-      : { seasonYear, alarmedDiseases: [], orderedDiseases: [], orderNotifiedAtMs: {} };
-
-  const topics: NotificationTopic[] = changes
-    .filter((change) => isNotifiable(change, history))
+  const previous =
+    storedHistory?.seasonYear === seasonYear ? storedHistory : createEmptyHistory(seasonYear);
+  const alarmTopics = changes
+    .filter((change) => isNotifiable(change, previous))
     .map(({ alarm }) => alarm.model);
   const newlyAlarmedDiseases = run.diseaseRuns
     .map(({ result }) => result.model)
-    .filter((disease) => topics.includes(disease));
+    .filter((disease) => alarmTopics.includes(disease));
+  const history = {
+    ...previous,
+    alarmedDiseases: [...previous.alarmedDiseases, ...newlyAlarmedDiseases],
+    orderedDiseases: run.verdict.targets,
+  };
+  if (!isOrderNotifiable(run, previous, nowMs)) return { topics: alarmTopics, history };
 
-  const orderedRuns = run.diseaseRuns.filter(({ result }) => result.verdict.kind === 'spray');
-  const orderedDiseases = orderedRuns.map(({ result }) => result.model);
-  const orderNotifiedAtMs = { ...history.orderNotifiedAtMs };
-  if (orderedRuns.some((diseaseRun) => isNewOrder(diseaseRun, history, nowMs))) {
-    topics.push('spray');
-    for (const disease of orderedDiseases) orderNotifiedAtMs[disease] = nowMs;
-  }
-  const alarmedDiseases = [...history.alarmedDiseases, ...newlyAlarmedDiseases];
-  return { topics, history: { seasonYear, alarmedDiseases, orderedDiseases, orderNotifiedAtMs } };
+  const orderNotifiedAtMs = { ...previous.orderNotifiedAtMs };
+  for (const disease of run.verdict.targets) orderNotifiedAtMs[disease] = nowMs;
+  return {
+    topics: [...alarmTopics, 'spray'],
+    history: { ...history, orderNotifiedAtMs, notifiedDeadlineMs: getDeadlineMs(run, nowMs) },
+  };
 }

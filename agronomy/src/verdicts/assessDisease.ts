@@ -21,7 +21,6 @@ export interface AssessedInfection {
   exemption: WatchCause | null;
   /** The hour at whose start spraying must be complete. */
   deadline: number;
-  /** The whole area was sprayed in the 48 h before `deadline`, or later but before the infection. */
   isSprayedInTime: boolean;
   /** The first hour of each part that counts as unprotected. */
   exposureHours: number[];
@@ -53,6 +52,26 @@ function findDeadline(
     ({ end }) => end <= period.start && period.start - end < HOURS_PER_DAY,
   );
   return hasGraceDay ? grid.firstHourOfDay[grid.dayOfHour[period.start] + 2] : period.end;
+}
+
+/**
+ * A whole-area spray from 48 h before `deadline` meets the order even if forecast rain will wash
+ * it off. One that has already ended before the infection's onset does not.
+ */
+function hasTimelySpray(
+  { currentHour }: Season,
+  protection: Protection,
+  period: InfectionPeriod,
+  deadline: number,
+): boolean {
+  const treatments = protection.treatments.filter(
+    ({ end }) => end > currentHour || end >= period.onset,
+  );
+  return hasWholeAreaPass(
+    { ...protection, treatments },
+    deadline - TIMELY_SPRAY_HOURS,
+    Math.max(deadline, period.start) - 1,
+  );
 }
 
 function getProtectionStatus(
@@ -87,11 +106,7 @@ function assessInfection(
     period,
     exemption: findCoverExemption(context, disease, protection, period),
     deadline,
-    isSprayedInTime: hasWholeAreaPass(
-      protection,
-      deadline - TIMELY_SPRAY_HOURS,
-      Math.max(deadline, period.start) - 1,
-    ),
+    isSprayedInTime: hasTimelySpray(season, protection, period, deadline),
     exposureHours: exposedRanges.map(({ start }) => start),
   };
   return { ...infection, status: getProtectionStatus(context, disease, infection) };

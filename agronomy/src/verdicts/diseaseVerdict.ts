@@ -84,7 +84,9 @@ function findWatchReason(
     code: 'watch',
     disease: assessment.model.disease,
     infection: describeInfection(assessment, season, infection),
-    cause: infection.exemption ?? 'recently_sprayed',
+    cause:
+      infection.exemption ??
+      (infection.status === 'protected' ? 'began_protected' : 'recently_sprayed'),
   };
 }
 

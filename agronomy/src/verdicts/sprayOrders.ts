@@ -55,6 +55,7 @@ export function findPreventiveOrder(
     gap: describeProtectionGap(assessment.protection, season.grid, infection.period.start),
     window,
     by: window?.end ?? getHourTimestamp(season.grid, infection.deadline),
+    exposed_infection_start: findCurativeOrder(context, assessment)?.infection.start ?? null,
   };
 }
 

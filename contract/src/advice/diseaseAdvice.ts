@@ -26,12 +26,15 @@ export const DISEASE_SYMPTOMS: Record<Disease, { name: string; description: stri
   black_rot: { name: 'leaf spots', description: 'tan leaf spots with a dark rim and black dots' },
 };
 
+const NO_CURE_SENTENCE = 'A contact product will not cure it.';
+
 const WATCH_EXPLANATIONS: Record<WatchCause, string> = {
   not_critical: 'the infection is moderate and the vines are outside their most sensitive stages.',
   resistant_stage: 'the bunches are not susceptible at this stage.',
   window_sprayed:
     'this stage has had its spray. Remove leaves around the bunches, or pick earlier.',
   advice_off: 'spray advice for this disease is switched off for this vineyard.',
+  began_protected: 'this infection began while they were still covered.',
   recently_sprayed: 'your last spray was in time for this infection.',
 };
 
@@ -60,6 +63,8 @@ export function formatSprayBeforeAdvice(
   const detail = joinParts([
     formatInfection(reason.disease, reason.infection, context),
     formatProtectionGap(reason.gap, context),
+    reason.exposed_infection_start &&
+      `Sooner is better: the vines were also open to an infection that began ${formatAtTime(reason.exposed_infection_start, context)}. ${NO_CURE_SENTENCE}`,
   ]);
   // A cached reason can outlive its deadline.
   if (isPast(reason.by, context)) return { headline: `Spray was due ${deadline}`, detail };
@@ -82,7 +87,7 @@ export function formatSprayWhenDryAdvice(
     detail: joinParts([
       formatInfection(disease, infection, context),
       formatProtectionGap(gap, context),
-      isPast(infection.start, context) && 'A contact product will not cure it.',
+      isPast(infection.start, context) && NO_CURE_SENTENCE,
     ]),
     window:
       window && !isPast(window.end, context)

@@ -48,7 +48,7 @@ function formatStageAdvice({ bbch, next_stage }: PhenologyReason, context: Advic
     next_stage.basis === 'approximate'
       ? `around ${formatRelativeDay(next_stage.date, context)}`
       : formatOnDay(next_stage.date, context);
-  return { headline, detail: `${formatStage(next_stage.bbch)} is expected ${date}.` };
+  return { headline, detail: `Next: ${formatStage(next_stage.bbch)}, expected ${date}.` };
 }
 
 function formatDataGap(reason: DataGapReason, context: AdviceContext): string {

@@ -47,6 +47,7 @@ const watchCauseSchema = z.enum([
   'window_sprayed',
   'advice_off',
   'recently_sprayed',
+  'began_protected',
 ]);
 export type WatchCause = z.infer<typeof watchCauseSchema>;
 
@@ -64,7 +65,13 @@ const sprayFields = {
 };
 
 export const diseaseAdviceReasonSchema = z.discriminatedUnion('code', [
-  z.object({ code: z.literal('spray_before'), ...sprayFields, by: z.iso.datetime() }),
+  z.object({
+    code: z.literal('spray_before'),
+    ...sprayFields,
+    by: z.iso.datetime(),
+    /** The start of an earlier, exposed downy infection that a spray can still act on. */
+    exposed_infection_start: z.iso.datetime().nullable(),
+  }),
   z.object({ code: z.literal('spray_when_dry'), ...sprayFields }),
   z.object({
     code: z.literal('scout'),

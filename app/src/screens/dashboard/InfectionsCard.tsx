@@ -20,7 +20,8 @@ import { ListRow } from '../../components/rows';
 import { useDashboard } from './dashboardContext';
 import { mergeConsecutiveInfections } from './infectionGroups';
 
-const COLLAPSED_COUNT = 4;
+const COLLAPSED_FORECAST_COUNT = 2;
+const COLLAPSED_PAST_COUNT = 3;
 
 function formatRange(firstText: string, lastText: string): string {
   return firstText === lastText ? firstText : `${firstText} to ${lastText}`;
@@ -82,6 +83,10 @@ export function InfectionsCard({ result }: { result: DiseaseResult }): ReactNode
   const { context } = useDashboard();
   const [isExpanded, setIsExpanded] = useState(false);
   const infections = mergeConsecutiveInfections(result.infections, context.nowMs);
+  const nearestInfections = [
+    ...infections.filter(({ start }) => !isPast(start, context)).slice(-COLLAPSED_FORECAST_COUNT),
+    ...infections.filter(({ start }) => isPast(start, context)).slice(0, COLLAPSED_PAST_COUNT),
+  ];
   const emptyText =
     result.level === 'unknown'
       ? 'None found, but the weather data is incomplete.'
@@ -89,13 +94,13 @@ export function InfectionsCard({ result }: { result: DiseaseResult }): ReactNode
   return (
     <Card title="Infections">
       {infections.length === 0 && <AppText variant="secondary">{emptyText}</AppText>}
-      {infections.slice(0, isExpanded ? undefined : COLLAPSED_COUNT).map((infection, index) => (
+      {(isExpanded ? infections : nearestInfections).map((infection, index) => (
         <Column key={infection.start} gap="sm">
           {index > 0 && <Divider />}
           <InfectionRow infection={infection} isDaily={result.model === 'powdery'} />
         </Column>
       ))}
-      {infections.length > COLLAPSED_COUNT && (
+      {infections.length > nearestInfections.length && (
         <Button
           variant="text"
           label={isExpanded ? 'Show fewer' : `Show all ${infections.length}`}

@@ -9,6 +9,10 @@ import { VERDICT_STYLES } from '../../components/verdictStyles';
 import { palette, tones } from '../../theme';
 import { useDashboard } from './dashboardContext';
 
+function preventUnitWrapping(text: string): string {
+  return text.replace(/(\d) (?=°|mm\b)/g, '$1\u00a0');
+}
+
 export function VerdictCard(): ReactNode {
   const navigation = useNavigation();
   const { vineyard, verdict, context, canLog } = useDashboard();
@@ -19,7 +23,7 @@ export function VerdictCard(): ReactNode {
   return (
     <Card tone={tone}>
       <IconLine icon={icon} variant="title" color={tones[tone].text} text={advice.headline} />
-      <AppText>{advice.detail}</AppText>
+      <AppText>{preventUnitWrapping(advice.detail)}</AppText>
       {advice.window !== undefined && (
         <IconLine
           icon="time-outline"
