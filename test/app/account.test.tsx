@@ -65,8 +65,10 @@ it('reverts a notification switch that cannot be saved', async () => {
   const { setOnline } = await launchWithVineyard();
   await openTab('Settings');
   await setOnline(false);
-  fireEvent(screen.getByRole('switch', { name: 'Weeds' }), 'valueChange', true);
+  // Testing Library does not recognise Android's native switch, so this queries the component.
+  const getSwitch = () => screen.UNSAFE_getByProps({ 'aria-label': 'Weeds' });
+  fireEvent(getSwitch(), 'valueChange', true);
   await advanceTime();
   await tapButton('OK');
-  expect(screen.getByRole('switch', { name: 'Weeds' })).not.toBeChecked();
+  expect(getSwitch().props.value).toBe(false);
 });

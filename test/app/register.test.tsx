@@ -85,6 +85,17 @@ describe('the operation editor', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/It rained on this day/);
   });
 
+  it('does not assume the current time when it has rained today', async () => {
+    phone.server.outputs.get(phone.vineyard.id).rain_dates.push('2024-06-13');
+    await phone.launchApp();
+    await openTab('Register');
+    await logSpray('2');
+    expect(listServerDoses()).toEqual([]);
+    await tapButton('Just now');
+    await tapButton('Save operation');
+    expect(listServerDoses()).toEqual([2]);
+  });
+
   it('repeats a spray from the verdict in three taps, with its dose, operator and water', async () => {
     await startSpray('2');
     await fillField('Operator', 'Luca');

@@ -56,7 +56,7 @@ it('3. shows the stage and a forecast date of a new Merlot vineyard', async () =
   await app.tapButton('Save vineyard');
   await app.openTab('Phenology');
   await app.expectText(/^[A-Z][a-z -]+ \(BBCH \d\d\)$/);
-  await app.expectText(/\(BBCH \d\d\) is expected (tomorrow|(on|around) \w+ \d+ \w+)/);
+  await app.expectText(/\(BBCH \d\d\), expected (tomorrow|(on|around) \w+ \d+ \w+)/);
 });
 
 it('4. lists a downy mildew alarm after 12 mm of rain at 14 °C', async () => {

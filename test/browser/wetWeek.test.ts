@@ -56,11 +56,12 @@ it('keeps the card, the dashboard and the alarm list in agreement through a wet 
   );
   await expectVerdictEverywhere(app, 'Spray as soon as it is dry', { isAlarmOpen: true });
 
-  // A repeat spray takes three taps from the verdict.
+  // A repeat spray on a rainy day takes four taps from the verdict.
   await app.tapButton(/River Terrace/);
   await app.expectText('was washed off today at 00:00');
   await app.tapButton('Log a spray');
   await app.tapButton('Copper');
+  await app.tapButton('Just now');
   await app.tapButton('Save operation');
   await app.expectText('It outlasted the cover.');
   await app.tapButton('Back');

@@ -4,10 +4,16 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useOutputs } from '../../api/vineyardQueries';
 import { useUser } from '../../auth/SessionProvider';
 import { ChoiceField, DateTimeField, NumberField, TextField } from '../../components/forms/fields';
+import { formatInputValue } from '../../components/forms/FormParser';
+import { Notice } from '../../components/Notice';
 import { createOptions } from '../../utils/collections';
 import { createVineyardOptions } from '../../utils/vineyardOptions';
-import { formatInputValue } from '../../components/forms/FormParser';
-import { findLastWaterVolume, hasProductSection, type OperationValues } from './operationValues';
+import {
+  findLastWaterVolume,
+  hasProductSection,
+  needsStartTime,
+  type OperationValues,
+} from './operationValues';
 import { ProductsSection } from './ProductsSection';
 
 interface OperationFieldsProps {
@@ -26,12 +32,15 @@ export function OperationFields({
   isNew,
 }: OperationFieldsProps): ReactNode {
   const { units } = useUser();
-  const { control, getValues, getFieldState, resetField } = useFormContext<OperationValues>();
-  const [vineyardId, type, date, products] = useWatch({
-    control,
-    name: ['vineyard_id', 'type', 'date', 'products'],
-  });
-  const hasRained = useOutputs(vineyardId).data?.rain_dates.includes(date) ?? false;
+  const { control, getValues, setValue, getFieldState, resetField, clearErrors } =
+    useFormContext<OperationValues>();
+  const values = useWatch({ control }) as OperationValues;
+  const rainDates = useOutputs(values.vineyard_id).data?.rain_dates ?? [];
+
+  function confirmStartTime(): void {
+    setValue('isStartTimeAssumed', false);
+    clearErrors('start_time');
+  }
 
   /** Replaces a prefilled value, unless the user has typed their own. */
   function updateDefault(
@@ -53,6 +62,14 @@ export function OperationFields({
 
   return (
     <>
+      {needsStartTime(values, rainDates) && (
+        <Notice
+          tone="warning"
+          icon="rainy-outline"
+          message="It rained on this day. When did you start spraying?"
+          action={values.start_time ? { label: 'Just now', onPress: confirmStartTime } : undefined}
+        />
+      )}
       <ChoiceField
         name="vineyard_id"
         label="Vineyard"
@@ -60,23 +77,14 @@ export function OperationFields({
         onChange={updateArea}
       />
       <ChoiceField name="type" label="Type" options={TYPE_OPTIONS} onChange={updateWater} />
-      {hasProductSection({ type, products }) && (
-        <ProductsSection history={history} targets={targets} />
-      )}
+      {hasProductSection(values) && <ProductsSection history={history} targets={targets} />}
       <DateTimeField name="date" label="Date" onChange={() => updateDefault('start_time', '')} />
-      <DateTimeField
-        name="start_time"
-        label="Start time"
-        mode="time"
-        hint={
-          type === 'spray' && hasRained ? 'Needed, because it rained on this day.' : 'Optional.'
-        }
-      />
+      <DateTimeField name="start_time" label="Start time" mode="time" onChange={confirmStartTime} />
       <NumberField name="area_ha" label="Area treated" unit="ha" />
-      {hasProductSection({ type, products }) && (
+      {hasProductSection(values) && (
         <NumberField name="water_l_ha" label="Water volume" unit="l_ha" />
       )}
-      {type === 'harvest' && (
+      {values.type === 'harvest' && (
         <>
           <NumberField name="harvest_t" label="Weight picked" unit="t" />
           <NumberField name="harvest_brix" label="Sugar (°Brix)" />

@@ -37,6 +37,8 @@ type TextFieldName =
 export type OperationValues = Record<TextFieldName, string> & {
   type: OperationType;
   products: ProductLineValues[];
+  /** `start_time` is the prefilled current time, which the user has not confirmed. */
+  isStartTimeAssumed: boolean;
 };
 
 const TYPES_WITHOUT_PRODUCTS: OperationType[] = ['pruning', 'canopy', 'harvest'];
@@ -47,6 +49,18 @@ export function hasProductSection({
   products,
 }: Pick<OperationValues, 'type' | 'products'>): boolean {
   return products.length > 0 || !TYPES_WITHOUT_PRODUCTS.includes(type);
+}
+
+/** Whether rain came before or after a spray decides its coverage, so the time is never assumed. */
+export function needsStartTime(
+  values: Pick<OperationValues, 'type' | 'date' | 'start_time' | 'isStartTimeAssumed'>,
+  rainDates: string[],
+): boolean {
+  return (
+    values.type === 'spray' &&
+    rainDates.includes(values.date) &&
+    (values.start_time === '' || values.isStartTimeAssumed)
+  );
 }
 
 function convertToLine(product: OperationProduct, units: UnitSystem): ProductLineValues {
@@ -96,6 +110,7 @@ export function convertToValues(operation: Operation, units: UnitSystem): Operat
     operator,
     notes,
     start_time: operation.start_time ?? '',
+    isStartTimeAssumed: false,
     products: operation.products.map((product) => convertToLine(product, units)),
     water_l_ha: formatInputValue(operation.water_l_ha, 'l_ha', units),
     area_ha: formatInputValue(operation.area_ha, 'ha', units),
@@ -116,6 +131,7 @@ export function createNewValues(
     type,
     date: isBackdated ? '' : getLocalDate(nowMs, timeZone),
     start_time: isBackdated ? '' : formatClockTime(new Date(nowMs).toISOString(), timeZone),
+    isStartTimeAssumed: true,
     products: product ? [createProductLine(product, history, units)] : [],
     water_l_ha: formatInputValue(findLastWaterVolume(history, type), 'l_ha', units),
     area_ha: formatInputValue(vineyard?.area_ha, 'ha', units),

@@ -6,7 +6,7 @@ import {
   type Vineyard,
 } from '@rowrose/contract';
 import { FormValidationError, type FormParser } from '../../components/forms/FormParser';
-import { hasProductSection, type OperationValues } from './operationValues';
+import { hasProductSection, needsStartTime, type OperationValues } from './operationValues';
 
 interface ParseContext {
   id: string;
@@ -20,7 +20,7 @@ interface ParseContext {
 }
 
 const START_TIME_REQUIRED_MESSAGE =
-  'It rained on this day. Enter the start time, so that only the rain after the spray counts.';
+  'It rained on this day. Confirm the start time, so that only the rain after the spray counts.';
 
 /** Validates the form as the server will, and returns the record to queue. */
 export function parseOperation(
@@ -44,7 +44,7 @@ export function parseOperation(
       stored,
     }),
   );
-  if (type === 'spray' && !start_time && context.rainDates.includes(date))
+  if (needsStartTime(values, context.rainDates))
     parser.addErrors({ start_time: START_TIME_REQUIRED_MESSAGE });
 
   const fields = parser.validateInput(operationInputSchema, {
