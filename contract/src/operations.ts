@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  clientTimestampSchema,
   createTextSchema,
   dateSchema,
   MAX_NAME_LENGTH,
@@ -99,6 +100,7 @@ const operationFieldsSchema = z.object({
 export const operationInputSchema = operationFieldsSchema
   .extend({
     products: z.array(operationProductInputSchema).max(MAX_PRODUCTS_PER_OPERATION).default([]),
+    updated_at: clientTimestampSchema,
     base_updated_at: timestampSchema.nullish(),
   })
   .refine((operation) => operation.type !== 'spray' || operation.products.length > 0, {

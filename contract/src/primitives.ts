@@ -20,9 +20,13 @@ export const dateSchema = z.iso
   .refine(isSupportedYear, 'Check the year.');
 
 /** An instant in ISO 8601 with a UTC offset. */
-export const timestampSchema = z.iso
-  .datetime({ offset: true, error: 'Enter a valid time with its UTC offset.' })
-  .refine(isSupportedYear, 'Check the year.');
+export const timestampSchema = z.iso.datetime({
+  offset: true,
+  error: 'Enter a valid time with its UTC offset.',
+});
+
+/** A timestamp from a client, within the range that PostgreSQL and the API can represent. */
+export const clientTimestampSchema = timestampSchema.refine(isSupportedYear, 'Check the year.');
 
 export const idParamsSchema = z.object({ id: uuidSchema });
 

@@ -150,3 +150,15 @@ it("deletes a grower's account with everything that it owns", async () => {
   for (const text of [grower.id, grower.email, vineyard.farm_id, operation.id])
     expect(await findTablesContaining(text)).toEqual([]);
 });
+
+it("deletes a linked technician's export files with the grower's account", async () => {
+  await backend.createLink(grower, technician);
+  const { body: job } = await technician.post('/exports', {
+    kind: 'register',
+    format: 'csv',
+    from: '2024-01-01',
+    to: '2024-12-31',
+  });
+  await grower.delete('/account');
+  expect((await technician.get(`/exports/${job.id}`)).status).toBe(404);
+});

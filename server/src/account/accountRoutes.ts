@@ -53,6 +53,12 @@ export function registerAccountRoutes(router: Router, { db }: Services): void {
         await client.query("DELETE FROM visits WHERE technician_id = $1 AND status <> 'done'", [
           user.id,
         ]);
+        // Export files of linked accounts can contain the user's name and records.
+        await client.query(
+          `DELETE FROM export_jobs USING links
+           WHERE $1 IN (grower_id, links.user_id) AND export_jobs.user_id IN (grower_id, links.user_id)`,
+          [user.id],
+        );
         await client.query('DELETE FROM sign_in_codes WHERE email = $1', [user.email]);
         await client.query('DELETE FROM users WHERE id = $1', [user.id]);
       });

@@ -60,7 +60,8 @@ async function resetLocation(client: PoolClient, vineyardId: string, now: Date):
   await client.query(
     `INSERT INTO vineyard_states (vineyard_id, located_at) VALUES ($1, $2)
      ON CONFLICT (vineyard_id) DO UPDATE
-     SET located_at = $2, data_as_of = NULL, bbch = NULL, verdict = NULL, sugar = NULL, rain_dates = '{}'`,
+     SET located_at = $2, pull_started_at = now(), data_as_of = NULL,
+         bbch = NULL, verdict = NULL, sugar = NULL, rain_dates = '{}'`,
     [vineyardId, now],
   );
   await client.query('DELETE FROM model_outputs WHERE vineyard_id = $1', [vineyardId]);
