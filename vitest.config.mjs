@@ -5,6 +5,8 @@ if (existsSync('.env')) process.loadEnvFile();
 
 export default defineConfig({
   test: {
+    // Each test file opens its own pools, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 3,
     projects: [
       {
         test: {
@@ -28,6 +30,15 @@ export default defineConfig({
           globalSetup: ['test/browser/support/globalSetup.ts'],
           testTimeout: 180_000,
           hookTimeout: 180_000,
+        },
+      },
+      {
+        test: {
+          name: 'screen-timings',
+          include: ['test/browser/screenTimings.ts'],
+          globalSetup: ['test/browser/support/globalSetup.ts'],
+          testTimeout: 300_000,
+          hookTimeout: 300_000,
         },
       },
       {

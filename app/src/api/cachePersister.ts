@@ -7,6 +7,8 @@ type StoredQuery = PersistedClient['clientState']['queries'][number];
 const CACHE_VERSION = 'v1';
 /** Android limits AsyncStorage to 6 MB, and the operation queue must always have room. */
 const MAX_CACHE_LENGTH = 4_000_000;
+/** Android cannot read a row above 2 MB. */
+const MAX_ROW_LENGTH = 1_800_000;
 
 /** Dashboards come last, newest first, so that the size limit drops the oldest of them. */
 function comparePriority(a: StoredQuery, b: StoredQuery): number {
@@ -24,40 +26,54 @@ export async function deleteCache(userId: string): Promise<void> {
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(`cache:${userId}:`)));
 }
 
-/** Stores one row per query. The library's single-row persister exceeds Android's 2 MB row limit. */
+/** Stores one row per query. The library's single-row persister exceeds Android's row limit. */
 export function createCachePersister(userId: string): Persister {
   const keyPrefix = `cache:${userId}:${CACHE_VERSION}:`;
-  let storedRows = new Map<string, { data: unknown; length: number }>();
+  /** Avoids serialising unchanged data on every cache event. */
+  const serializedQueries = new Map<string, { data: unknown; json: string }>();
+  let storedRows = new Map<string, string>();
+
+  function getJson(query: StoredQuery): string {
+    const serialized = serializedQueries.get(query.queryHash);
+    if (serialized && serialized.data === query.state.data) return serialized.json;
+    const json = serializeQuery(query);
+    serializedQueries.set(query.queryHash, { data: query.state.data, json });
+    return json;
+  }
+
+  function selectRowsWithinLimits(queries: StoredQuery[]): Map<string, string> {
+    const rows = new Map<string, string>();
+    let remainingLength = MAX_CACHE_LENGTH;
+    for (const query of [...queries].sort(comparePriority)) {
+      const json = getJson(query);
+      if (json.length > Math.min(MAX_ROW_LENGTH, remainingLength)) continue;
+      remainingLength -= json.length;
+      rows.set(keyPrefix + query.queryHash, json);
+    }
+    return rows;
+  }
 
   return {
     async restoreClient() {
       const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
       // Removes the rows of other cache versions.
       if (keys.length === 0) await deleteCache(userId);
-      const queries = (await AsyncStorage.multiGet(keys)).map(([key, json]) => {
-        const query = JSON.parse(json ?? '') as StoredQuery;
-        storedRows.set(key, { data: query.state.data, length: json?.length ?? 0 });
+      storedRows = new Map(
+        (await AsyncStorage.multiGet(keys)).map(([key, json]) => [key, json ?? '']),
+      );
+      const queries = [...storedRows.values()].map((json) => {
+        const query = JSON.parse(json) as StoredQuery;
+        serializedQueries.set(query.queryHash, { data: query.state.data, json });
         return query;
       });
       return { timestamp: Date.now(), buster: '', clientState: { queries, mutations: [] } };
     },
 
     async persistClient({ clientState }) {
-      const previousRows = storedRows;
-      const changedRows: [string, string][] = [];
-      let totalLength = 0;
-      storedRows = new Map();
-      for (const query of [...clientState.queries].sort(comparePriority)) {
-        const key = keyPrefix + query.queryHash;
-        const previous = previousRows.get(key);
-        const json = previous?.data === query.state.data ? null : serializeQuery(query);
-        const length = json?.length ?? previous?.length ?? 0;
-        totalLength += length;
-        if (totalLength > MAX_CACHE_LENGTH) break;
-        storedRows.set(key, { data: query.state.data, length });
-        if (json) changedRows.push([key, json]);
-      }
-      const removedKeys = [...previousRows.keys()].filter((key) => !storedRows.has(key));
+      const rows = selectRowsWithinLimits(clientState.queries);
+      const removedKeys = [...storedRows.keys()].filter((key) => !rows.has(key));
+      const changedRows = [...rows].filter(([key, json]) => storedRows.get(key) !== json);
+      storedRows = rows;
       // A failed cache write is not reported: it loses no user data, and old rows carry their age.
       await Promise.allSettled([
         ...removedKeys.map((key) => AsyncStorage.removeItem(key)),

@@ -6,7 +6,7 @@ import { z } from 'zod';
 export function createMeasurementSchema(min: number, max: number): z.ZodType<number, string> {
   return z
     .string()
-    .regex(/^([+-]?\d*[.,]?\d+)?$/, 'expected a number or a blank cell')
+    .regex(/^([+-]?\d*[.,]?\d+(e[+-]?\d+)?)?$/i, 'expected a number or a blank cell')
     .transform((text) => (text === '' ? NaN : Number(text.replace(',', '.'))))
     .refine((value) => !(value < min || value > max), `expected a value from ${min} to ${max}`);
 }

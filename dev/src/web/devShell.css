@@ -63,6 +63,21 @@
   .dev-panel {
     width: 290px;
   }
+  /* react-native-web renders modals beside the root, so they need the phone's frame too. */
+  body > div:not(#root):not(:empty) {
+    position: fixed;
+    top: 50%;
+    left: calc(50% - 364px);
+    width: 390px;
+    height: min(844px, 96vh);
+    overflow: hidden;
+    border-radius: 20px;
+    transform: translateY(-50%);
+    pointer-events: none;
+  }
+  [aria-modal='true'] {
+    pointer-events: auto;
+  }
 }
 
 /* react-native-web ignores thumbColor while a switch is on. */
