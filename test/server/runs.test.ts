@@ -26,6 +26,17 @@ describe('alarms', () => {
     ]);
   });
 
+  it('list diseases first among those of one level and time', async () => {
+    const { grower } = await backend.createGrowerWithVineyard({
+      hours: [...STORM_HOURS, ...createHours('2024-06-18T10:00Z', 6, { temp_c: 37 })],
+    });
+    expect((await grower.listItems('/alarms')).map(({ model }) => model)).toEqual([
+      'downy',
+      'black_rot',
+      'heat',
+    ]);
+  });
+
   it('stay listed after acknowledgement and another run', async () => {
     const { grower, vineyard } = await backend.createGrowerWithVineyard({ hours: STORM_HOURS });
     const { id } = await backend.findAlarm(grower, 'downy');

@@ -1,5 +1,5 @@
 import type { AlarmChange } from '@rowrose/agronomy';
-import type { Alarm, AlarmQuery } from '@rowrose/contract';
+import { alarmModelSchema, type Alarm, type AlarmQuery } from '@rowrose/contract';
 import { queryOptionalRow, queryRows, type Queryable } from '../db/pool.ts';
 import { createNotFoundError } from '../http/errors.ts';
 
@@ -22,7 +22,7 @@ const SELECT_PERMITTED_ALARMS = `
   JOIN farms ON farms.id = vineyards.farm_id
   JOIN users owners ON owners.id = farms.owner_id`;
 
-/** Sorted by level, then newest first. A null `limit` returns all. */
+/** Sorted by level, then newest first, then diseases first. A null `limit` returns all. */
 export function listOpenAlarms(
   db: Queryable,
   userId: string,
@@ -35,8 +35,9 @@ export function listOpenAlarms(
     `${SELECT_PERMITTED_ALARMS}
      WHERE closed_at IS NULL
        AND ($2::uuid IS NULL OR farms.owner_id = $2) AND ($3::uuid IS NULL OR vineyards.id = $3)
-     ORDER BY level DESC, opened_at DESC, alarms.id LIMIT $4 OFFSET $5`,
-    [userId, filters.grower_id, filters.vineyard_id, limit, offset],
+     ORDER BY level DESC, opened_at DESC, array_position($6::text[], alarms.model), alarms.id
+     LIMIT $4 OFFSET $5`,
+    [userId, filters.grower_id, filters.vineyard_id, limit, offset, alarmModelSchema.options],
   );
 }
 
