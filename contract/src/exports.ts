@@ -1,10 +1,7 @@
 import { z } from 'zod';
 import { dateSchema, timestampSchema, uuidSchema } from './primitives.ts';
 
-export const exportKindSchema = z.enum(
-  ['register', 'report'],
-  'Choose the register or the report.',
-);
+const exportKindSchema = z.enum(['register', 'report'], 'Choose the register or the report.');
 export type ExportKind = z.infer<typeof exportKindSchema>;
 
 export const EXPORT_KIND_LABELS: Record<ExportKind, string> = {
@@ -12,7 +9,7 @@ export const EXPORT_KIND_LABELS: Record<ExportKind, string> = {
   report: 'Season report',
 };
 
-export const exportFormatSchema = z.enum(['csv', 'pdf'], 'Choose CSV or PDF.');
+const exportFormatSchema = z.enum(['csv', 'pdf'], 'Choose CSV or PDF.');
 export type ExportFormat = z.infer<typeof exportFormatSchema>;
 
 export const EXPORT_MIME_TYPES: Record<ExportFormat, string> = {

@@ -4,12 +4,7 @@ export const DISEASES = ['downy', 'powdery', 'grey_mould', 'black_rot'] as const
 export const INSECT_MODELS = ['moth', 'mealybug', 'leafhopper'] as const;
 export const ABIOTIC_MODELS = ['frost', 'heat', 'water'] as const;
 /** Models that output a risk value and advice, with no infections or verdict. */
-export const INDICATOR_MODELS = [
-  ...INSECT_MODELS,
-  ...ABIOTIC_MODELS,
-  'nutrients',
-  'weeds',
-] as const;
+const INDICATOR_MODELS = [...INSECT_MODELS, ...ABIOTIC_MODELS, 'nutrients', 'weeds'] as const;
 
 export const diseaseSchema = z.enum(DISEASES, 'Choose a disease.');
 export type Disease = z.infer<typeof diseaseSchema>;

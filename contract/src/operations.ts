@@ -15,7 +15,7 @@ export const MAX_PRODUCTS_PER_OPERATION = 12;
 /** Leaves room for the losing versions that conflicts append. */
 const MAX_OPERATION_NOTE_LENGTH = 20_000;
 
-export const operationTypeSchema = z.enum(
+const operationTypeSchema = z.enum(
   ['spray', 'fertilising', 'weeding', 'irrigation', 'pruning', 'canopy', 'harvest', 'other'],
   'Choose a type.',
 );

@@ -9,7 +9,7 @@ export const seasonQuerySchema = z.object({
 });
 export type SeasonQuery = z.input<typeof seasonQuerySchema>;
 
-export const targetMetricSchema = z.enum(
+const targetMetricSchema = z.enum(
   ['yield_t_ha', 'sugar_brix', 'treatments_max'],
   'Choose a kind of target.',
 );

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export const MAX_NAME_LENGTH = 120;
 export const MAX_NOTE_LENGTH = 4_000;
-export const DEFAULT_PAGE_SIZE = 50;
+const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 1_000;
 
 // With the `u` flag, this range matches unpaired surrogates only.

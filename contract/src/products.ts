@@ -9,20 +9,20 @@ import {
 
 export const productIdSchema = createTextSchema(MAX_NAME_LENGTH).min(1, 'Choose a product.');
 
-export const productCategorySchema = z.enum(
+const productCategorySchema = z.enum(
   ['protection', 'herbicide', 'fertiliser'],
   'Choose a category.',
 );
 export type ProductCategory = z.infer<typeof productCategorySchema>;
 
-export const mobilitySchema = z.enum(['contact', 'translaminar', 'systemic']);
+const mobilitySchema = z.enum(['contact', 'translaminar', 'systemic']);
 export type Mobility = z.infer<typeof mobilitySchema>;
 
 export const doseUnitSchema = z.enum(['kg_ha', 'l_ha', 'g_hl', 'ml_hl'], 'Choose a unit.');
 export type DoseUnit = z.infer<typeof doseUnitSchema>;
 
 /** Residual action against one target, from the substances that act on that target. */
-export const targetProtectionSchema = z.object({
+const targetProtectionSchema = z.object({
   target: z.string(),
   persistence_days: z.int(),
   /** Null disables wash-off. */

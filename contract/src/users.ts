@@ -5,7 +5,7 @@ import { unitSystemSchema } from './units.ts';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
-export const roleSchema = z.enum(['grower', 'technician', 'org_manager'], 'Choose a role.');
+const roleSchema = z.enum(['grower', 'technician', 'org_manager'], 'Choose a role.');
 export type Role = z.infer<typeof roleSchema>;
 
 export const ROLE_LABELS: Record<Role, string> = {

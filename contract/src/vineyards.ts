@@ -12,9 +12,9 @@ import {
   uuidSchema,
 } from './primitives.ts';
 
-export const MAX_AREA_HA = 10_000;
+const MAX_AREA_HA = 10_000;
 
-export const soilSchema = z.enum(
+const soilSchema = z.enum(
   [
     'sand',
     'loamy_sand',
@@ -43,7 +43,7 @@ export const SOIL_LABELS: Record<Soil, string> = {
 };
 
 /** The caller's relation to a vineyard. */
-export const vineyardRoleSchema = z.enum(['owner', 'technician', 'org_manager']);
+const vineyardRoleSchema = z.enum(['owner', 'technician', 'org_manager']);
 export type VineyardRole = z.infer<typeof vineyardRoleSchema>;
 
 export const farmInputSchema = z.object({ name: nameSchema });

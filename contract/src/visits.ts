@@ -11,7 +11,7 @@ import {
 
 const MAX_REASON_LENGTH = 500;
 
-export const visitStatusSchema = z.enum(['planned', 'done', 'cancelled']);
+const visitStatusSchema = z.enum(['planned', 'done', 'cancelled']);
 export type VisitStatus = z.infer<typeof visitStatusSchema>;
 
 export const visitInputSchema = z.object({

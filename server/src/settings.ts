@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
 
-export const weatherSettingsSchema = z.object({
+const weatherSettingsSchema = z.object({
   OPEN_METEO_FORECAST_URL: httpUrlSchema.default('https://api.open-meteo.com'),
   OPEN_METEO_HISTORY_URL: httpUrlSchema.default('https://historical-forecast-api.open-meteo.com'),
   OPEN_METEO_API_KEY: z.string().optional(),

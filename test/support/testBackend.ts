@@ -10,7 +10,7 @@ import { pino } from 'pino';
 import { afterAll, beforeAll, beforeEach, expect, vi } from 'vitest';
 
 /** 10:00 in Rome. At a constant 14 °C, Merlot is at BBCH 71. */
-export const START_TIME = '2024-06-13T08:00:00.000Z';
+const START_TIME = '2024-06-13T08:00:00.000Z';
 export const VINEYARD_FIELDS = {
   name: 'River Terrace',
   lat: 45.07,
@@ -34,7 +34,7 @@ export function createHours(from, count, values = {}) {
 
 /** 18 mm tomorrow evening: a critical downy mildew infection. */
 export const STORM_HOURS = createHours('2024-06-14T16:00Z', 12, { rain_mm: 1.5 });
-export const DRY_SEASON_HOURS = createHours('2023-12-31T00:00Z', 190 * 24);
+const DRY_SEASON_HOURS = createHours('2023-12-31T00:00Z', 190 * 24);
 
 export function createSprayInput(vineyard, fields = {}) {
   return {

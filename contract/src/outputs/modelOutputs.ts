@@ -35,7 +35,7 @@ const storedFields = {
   advice: z.string(),
 };
 
-export const modelOutputSchema = z.discriminatedUnion('model', [
+const modelOutputSchema = z.discriminatedUnion('model', [
   phenologyResultSchema.extend(storedFields),
   diseaseResultSchema.extend(storedFields),
   indicatorResultSchema.extend(storedFields),

@@ -92,7 +92,6 @@ export const diseaseAdviceReasonSchema = z.discriminatedUnion('code', [
     next_infection_start: z.iso.datetime().nullable(),
   }),
 ]);
-export type DiseaseAdviceReason = z.infer<typeof diseaseAdviceReasonSchema>;
 
 export const diseaseReasonSchema = z.discriminatedUnion('code', [
   diseaseAdviceReasonSchema,
