@@ -109,6 +109,13 @@ describe('after a cold start', () => {
     expect(screen.getByText('Alarms are unknown')).toBeVisible();
   });
 
+  it('a spray order from 12 h old data shows its timestamp on the card', async () => {
+    const { server, launchApp } = await launchWithVineyard({ periods: [STORM] });
+    Object.assign(server, { isOffline: true, nowMs: server.nowMs + 12 * 3_600_000 });
+    await launchApp();
+    expect(screen.getByText('Data as of today 08:00')).toBeVisible();
+  });
+
   it("another account sees nothing of the previous account's cache", async () => {
     const { server, launchApp } = await launchWithVineyard();
     server.addUser({ email: 'marco@example.com' });

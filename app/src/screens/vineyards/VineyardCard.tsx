@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import {
   formatAdvice,
   formatQuantity,
+  formatRelativeTime,
   formatStage,
   isDataStale,
   type Vineyard,
@@ -30,7 +31,7 @@ function getAlarmBadge({ alarm_level, verdict, data_as_of }: Vineyard, nowMs: nu
 export function VineyardCard({ vineyard }: { vineyard: Vineyard }): ReactNode {
   const navigation = useNavigation();
   const context = useAdviceContext(vineyard.time_zone);
-  const { verdict, bbch } = vineyard;
+  const { verdict, bbch, data_as_of } = vineyard;
   const { icon, tone } = VERDICT_STYLES[verdict?.kind ?? 'unknown'];
   return (
     <Touchable onPress={() => navigation.navigate('Dashboard', { vineyardId: vineyard.id })}>
@@ -55,6 +56,9 @@ export function VineyardCard({ vineyard }: { vineyard: Vineyard }): ReactNode {
             verdict ? formatAdvice(verdict.reason, context).headline : 'Waiting for weather data'
           }
         />
+        {data_as_of && isDataStale(data_as_of, context.nowMs) && (
+          <AppText variant="caption">Data as of {formatRelativeTime(data_as_of, context)}</AppText>
+        )}
       </Card>
     </Touchable>
   );
