@@ -95,13 +95,12 @@ export function setUpTestBackend() {
     /** Creates and runs a vineyard at its own point, on a dry season overridden by `hours`. */
     async createVineyard(grower, { hours = [], ...fields } = {}) {
       vineyardCount++;
-      const { status, body: vineyard } = await grower.post('/vineyards', {
-        ...VINEYARD_FIELDS,
-        lon: 7.68 + vineyardCount / 1_000,
-        ...fields,
-      });
+      const input = { ...VINEYARD_FIELDS, lon: 7.68 + vineyardCount / 1_000, ...fields };
+      // The weather comes first, since a running worker pulls a new vineyard at once.
+      await backend.overrideWeather(input, [...DRY_SEASON_HOURS, ...hours]);
+      const { status, body: vineyard } = await grower.post('/vineyards', input);
       expect(status).toBe(201);
-      await backend.setWeather(vineyard, [...DRY_SEASON_HOURS, ...hours]);
+      await backend.runVineyard(vineyard);
       return vineyard;
     },
 
@@ -118,10 +117,11 @@ export function setUpTestBackend() {
       return (await user.post('/invitations/redeem', { code: invitation.code })).body;
     },
 
+    overrideWeather: ({ lat, lon }, hours) =>
+      backend.createClient().post('/dev/weather', { lat, lon, hours }),
+
     async setWeather(vineyard, hours) {
-      await backend
-        .createClient()
-        .post('/dev/weather', { lat: vineyard.lat, lon: vineyard.lon, hours });
+      await backend.overrideWeather(vineyard, hours);
       await backend.runVineyard(vineyard);
     },
 

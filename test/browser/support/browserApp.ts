@@ -47,12 +47,10 @@ function createDriver(page) {
     selectOption: (label, optionLabel) => findField(label).selectOption({ label: optionLabel }),
     expectText: (text) =>
       expect
-        .poll(() => findText(text).count(), { timeout: 30_000, message: `visible text ${text}` })
+        .poll(() => findText(text).count(), { message: `visible text ${text}` })
         .toBeGreaterThan(0),
     expectNoText: (text) =>
-      expect
-        .poll(() => findText(text).count(), { timeout: 30_000, message: `visible text ${text}` })
-        .toBe(0),
+      expect.poll(() => findText(text).count(), { message: `visible text ${text}` }).toBe(0),
   };
 }
 
