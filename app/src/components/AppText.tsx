@@ -38,6 +38,6 @@ export function Heading({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  text: { color: palette.foreground, flexShrink: 1 },
+  text: { color: palette.foreground, flexShrink: 1, maxWidth: '100%' },
   centred: { textAlign: 'center' },
 });
