@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import { registerAccountRoutes } from './account/accountRoutes.ts';
 import { registerAlarmRoutes } from './alarms/alarmRoutes.ts';
@@ -46,6 +47,7 @@ const ROUTE_REGISTRARS = [
 
 export async function registerApi(router: Router, services: Services): Promise<void> {
   await router.register(helmet);
+  await router.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await registerRateLimiting(router, services.db);
   await registerOpenApi(router);
   registerAuthentication(router, services.db);

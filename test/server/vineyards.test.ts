@@ -1,3 +1,4 @@
+import { gunzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
 import {
   createSprayInput,
@@ -152,4 +153,12 @@ it('deletes the operations with their vineyard', async () => {
   expect(
     await backend.queryRows('SELECT id FROM operations WHERE vineyard_id = $1', [vineyard.id]),
   ).toEqual([]);
+});
+
+it('compresses the outputs for a client that accepts gzip', async () => {
+  const { grower, vineyard } = await backend.createGrowerWithVineyard();
+  const url = `/vineyards/${vineyard.id}/outputs`;
+  const headers = { authorization: `Bearer ${grower.token}`, 'accept-encoding': 'gzip' };
+  const { rawPayload } = await backend.router.inject({ url, headers });
+  expect(JSON.parse(gunzipSync(rawPayload))).toEqual((await grower.get(url)).body);
 });
