@@ -45,6 +45,8 @@ export async function startWorker(services: Services, options: WorkerOptions): P
     taskList: createTaskList(services, options),
     logger: createWorkerLogger(logger),
     noHandleSignals: true,
+    // A plan cached while the queue is empty scans the whole queue for every job of a round.
+    noPreparedStatements: true,
     events,
   });
   return {
