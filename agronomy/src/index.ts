@@ -8,7 +8,7 @@ export {
 export { clampValue, HOURS_PER_DAY, MS_PER_DAY, MS_PER_HOUR, roundToTenth } from './numeric.ts';
 export { predictStages } from './phenology/predictStages.ts';
 export * from './runInput.ts';
-export { runModels, type RunResult } from './runModels.ts';
+export { runModels, runSeasonPhenology, type RunResult } from './runModels.ts';
 export { FORECAST_DAY_COUNT } from './season/buildSeason.ts';
 export { estimateMeanTempC } from './season/cosineClimate.ts';
 export { listRainDates } from './season/rainDates.ts';

@@ -36,6 +36,10 @@ export interface RunResult {
   diseaseRuns: DiseaseRun[];
 }
 
+interface PhenologyRun extends Omit<ModelContext, 'treatments'> {
+  phenology: PhenologyResult;
+}
+
 const DISEASE_MODELS = [downyMildewModel, powderyMildewModel, greyMouldModel, blackRotModel];
 
 function restrictToDates(input: RunInput, firstDate: string, lastDate: string): RunInput {
@@ -47,15 +51,20 @@ function restrictToDates(input: RunInput, firstDate: string, lastDate: string): 
   };
 }
 
-/** Runs every model from the start of the season that contains `nowMs`. */
-export function runModels(unrestrictedInput: RunInput): RunResult {
+/** Prepares the season that contains `nowMs` and runs phenology, which the other models need. */
+export function runSeasonPhenology(unrestrictedInput: RunInput): PhenologyRun {
   const { nowMs, vineyard } = unrestrictedInput;
   const grid = findSeasonGrid(nowMs, vineyard.timeZone, vineyard.lat);
   const today = findDayAt(grid, nowMs);
   const input = restrictToDates(unrestrictedInput, grid.dates[0], grid.dates[today]);
-
   const season = buildSeason(input, grid, today);
   const { result: phenology, calendar } = runPhenology(input, season);
+  return { input, season, calendar, phenology };
+}
+
+/** Runs every model from the start of the season that contains `nowMs`. */
+export function runModels(unrestrictedInput: RunInput): RunResult {
+  const { input, season, calendar, phenology } = runSeasonPhenology(unrestrictedInput);
   const context: ModelContext = {
     input,
     season,

@@ -108,13 +108,13 @@ async function* createReportRows(sections: AsyncIterable<VineyardSection>): Asyn
     'detail',
     'area_ha',
   ];
-  for await (const { vineyard, stages, alarms, operations } of sections) {
+  for await (const { vineyard, stages, loadAlarms, operations } of sections) {
     const prefix = [vineyard.owner_name, vineyard.name, vineyard.variety_name];
     const getDate = (timestamp: string): string =>
       getLocalDate(Date.parse(timestamp), vineyard.time_zone);
     for (const { date, bbch, basis } of stages)
       yield [...prefix, 'stage', date, null, formatStage(bbch), basis, null];
-    for (const { opened_at, closed_at, model, peak_level } of alarms) {
+    for (const { opened_at, closed_at, model, peak_level } of await loadAlarms()) {
       yield [
         ...prefix,
         'alarm',

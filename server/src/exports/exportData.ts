@@ -1,4 +1,4 @@
-import { findSeasonGrid, runModels } from '@rowrose/agronomy';
+import { findSeasonGrid, runSeasonPhenology } from '@rowrose/agronomy';
 import {
   getLocalTimeMs,
   type Alarm,
@@ -51,9 +51,8 @@ async function loadSeasonStages(
     const grid = findSeasonGrid(startMs, timeZone, lat);
     const runAtMs = Math.min(endMs, grid.endMs - 1);
     const { input } = await loadRunInput(db, vineyard, runAtMs);
-    const { phenology, season } = runModels({
+    const { phenology, season } = runSeasonPhenology({
       ...input,
-      operations: [],
       nowMs: runAtMs,
       dataAsOfMs: runAtMs,
       isDataStale: false,
@@ -118,7 +117,7 @@ function loadAlarms(db: Queryable, vineyard: Vineyard, range: DateRange): Promis
 export interface VineyardSection {
   vineyard: Vineyard;
   stages: StageDate[];
-  alarms: ReportedAlarm[];
+  loadAlarms: () => Promise<ReportedAlarm[]>;
   operations: AsyncIterable<ExportedOperation>;
 }
 
@@ -133,7 +132,7 @@ export async function* readSections(
     yield {
       vineyard,
       stages: seasons.flatMap(({ stages }) => stages).filter(({ date }) => date >= range.from),
-      alarms: await loadAlarms(db, vineyard, range),
+      loadAlarms: () => loadAlarms(db, vineyard, range),
       operations: readOperations(db, vineyard.id, range, seasons),
     };
   }

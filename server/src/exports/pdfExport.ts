@@ -98,7 +98,11 @@ function createAlarmRow(
   ];
 }
 
-function listTables({ kind }: ExportJob, section: VineyardSection, units: UnitSystem): PdfTable[] {
+async function listTables(
+  { kind }: ExportJob,
+  section: VineyardSection,
+  units: UnitSystem,
+): Promise<PdfTable[]> {
   async function* createOperationRows(): AsyncGenerator<string[]> {
     for await (const operation of section.operations) {
       if (kind === 'register' || operation.products.length > 0)
@@ -125,7 +129,9 @@ function listTables({ kind }: ExportJob, section: VineyardSection, units: UnitSy
     },
     {
       columns: ALARM_COLUMNS,
-      rows: section.alarms.map((alarm) => createAlarmRow(alarm, section.vineyard.time_zone)),
+      rows: (await section.loadAlarms()).map((alarm) =>
+        createAlarmRow(alarm, section.vineyard.time_zone),
+      ),
       emptyText: 'No alarms in this period.',
     },
     {
@@ -168,7 +174,7 @@ export async function* renderPdf(
   for await (const section of sections) {
     writer.startSection(section.vineyard.name);
     writer.writeParagraph(describeVineyard(section.vineyard, units), 'note');
-    for (const table of listTables(job, section, units)) yield* renderTable(writer, table);
+    for (const table of await listTables(job, section, units)) yield* renderTable(writer, table);
   }
   yield* writer.finishDocument();
 }
