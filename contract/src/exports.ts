@@ -48,9 +48,14 @@ export function getExportFileName({ kind, from, to, format }: ExportJob): string
   return `rowrose-${kind}-${from}-to-${to}.${format}`;
 }
 
+/** `Crop register (CSV)` */
+export function formatExportName({ kind, format }: ExportJob): string {
+  return `${EXPORT_KIND_LABELS[kind]} (${format.toUpperCase()})`;
+}
+
 /** The text of the notification for a job that is done or has failed. */
 export function formatExportNotification(job: ExportJob): { title: string; body: string } {
-  const name = `${EXPORT_KIND_LABELS[job.kind]} (${job.format.toUpperCase()})`;
+  const name = formatExportName(job);
   return job.state === 'done'
     ? { title: 'Your export is ready', body: `${name} is ready to open.` }
     : { title: 'Your export failed', body: `${name} could not be made. Tap to try again.` };

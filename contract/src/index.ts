@@ -6,6 +6,7 @@ export * from './advice/types.ts';
 export * from './alarms.ts';
 export * from './api.ts';
 export * from './clock.ts';
+export * from './collections.ts';
 export * from './dates.ts';
 export * from './doses.ts';
 export * from './errors.ts';

@@ -3,9 +3,9 @@ export function capitalizeText(text: string): string {
 }
 
 /** `['a', 'b', 'c']` → `a, b and c`. Hermes has no `Intl.ListFormat`. */
-export function formatList(items: readonly string[], conjunction = 'and'): string {
+export function formatList(items: readonly string[]): string {
   if (items.length <= 1) return items.join('');
-  return `${items.slice(0, -1).join(', ')} ${conjunction} ${items[items.length - 1]}`;
+  return `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;
 }
 
 /** Joins the non-empty `parts`. */

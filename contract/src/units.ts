@@ -10,23 +10,12 @@ const KILOGRAMS_PER_POUND = 0.45359237;
 const LITRES_PER_GALLON = 3.785411784;
 const TONNES_PER_SHORT_TON = 0.90718474;
 const MILLIMETRES_PER_INCH = 25.4;
-const METRES_PER_SECOND_PER_MPH = 0.44704;
 const GRAMS_PER_OUNCE = (KILOGRAMS_PER_POUND * 1_000) / 16;
 const MILLILITRES_PER_FLUID_OUNCE = (LITRES_PER_GALLON * 1_000) / 128;
 
 /** The unit in which a value is stored and sent. */
 export type MetricUnit =
-  | 'ha'
-  | 'mm'
-  | 'celsius'
-  | 'degree_days'
-  | 'm_s'
-  | 'kg_ha'
-  | 'l_ha'
-  | 'g_hl'
-  | 'ml_hl'
-  | 't'
-  | 't_ha';
+  'ha' | 'mm' | 'celsius' | 'degree_days' | 'kg_ha' | 'l_ha' | 'g_hl' | 'ml_hl' | 't' | 't_ha';
 
 interface UnitDisplay {
   label: string;
@@ -60,11 +49,6 @@ const CONVERSIONS: Record<MetricUnit, UnitConversion> = {
     metric: { label: '°C·d', decimals: 0 },
     imperial: { label: '°F·d', decimals: 0 },
     factor: 1.8,
-  },
-  m_s: {
-    metric: { label: 'm/s', decimals: 1 },
-    imperial: { label: 'mph', decimals: 0 },
-    factor: 1 / METRES_PER_SECOND_PER_MPH,
   },
   kg_ha: {
     metric: { label: 'kg/ha', decimals: 3 },

@@ -1,3 +1,4 @@
+import type { Coordinates } from '@rowrose/contract';
 import { clampValue, HOURS_PER_DAY, MS_PER_HOUR } from '../numeric.ts';
 import { getHourStartMs, type SeasonGrid } from './seasonGrid.ts';
 
@@ -6,11 +7,6 @@ const SOLAR_CONSTANT_MJ_PER_M2_MIN = 0.082;
 const MINUTES_PER_DAY = 1_440;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const LONGITUDE_DEGREES_PER_HOUR = 15;
-
-interface Coordinates {
-  lat: number;
-  lon: number;
-}
 
 function computeDeclination(dayOfYear: number): number {
   return 0.409 * Math.sin((2 * Math.PI * dayOfYear) / 365 - 1.39);

@@ -1,9 +1,13 @@
-import type { Operation, OperationQuery, Page } from '@rowrose/contract';
+import {
+  deduplicateItems,
+  type Operation,
+  type OperationQuery,
+  type Page,
+} from '@rowrose/contract';
 import type { InfiniteData, QueryClient, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useApi } from '../auth/SessionProvider';
 import { useQueueEntries } from '../queue/queueContext';
-import { deduplicateItems } from '../utils/collections';
 import { usePagedQuery } from './pages';
 
 type RegisterFilters = Pick<OperationQuery, 'type' | 'vineyard_id'>;

@@ -1,7 +1,7 @@
+import { deduplicateItems } from '@rowrose/contract';
 import { useState, type ReactNode } from 'react';
 import { useVineyards } from '../api/vineyardQueries';
 import { useUser } from '../auth/SessionProvider';
-import { deduplicateItems } from '../utils/collections';
 import { ChipFilter } from './Chips';
 import { Select } from './forms/Select';
 

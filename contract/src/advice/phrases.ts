@@ -32,11 +32,8 @@ export function formatAtTime(timestamp: string, context: TimeContext): string {
   return `${formatOnDay(timestamp, context)} at ${formatClockTime(timestamp, context.timeZone)}`;
 }
 
-export function formatDiseaseNames(diseases: readonly Disease[], conjunction?: string): string {
-  return formatList(
-    diseases.map((disease) => MODEL_LABELS[disease].toLowerCase()),
-    conjunction,
-  );
+export function formatDiseaseNames(diseases: readonly Disease[]): string {
+  return formatList(diseases.map((disease) => MODEL_LABELS[disease].toLowerCase()));
 }
 
 /** `14 mm of rain, 9 wet hours at 16 °C` */

@@ -1,5 +1,5 @@
 import { getSeasonGrid, predictStages } from '@rowrose/agronomy';
-import { addDays, countDaysBetween, formatNumber, STAGE_CODES } from '@rowrose/contract';
+import { addDays, countDaysBetween, roundNumber, STAGE_CODES } from '@rowrose/contract';
 import { runCommand } from '@rowrose/server/runCommand.ts';
 import { z } from 'zod';
 import { findVariety } from '../cli/findVariety.ts';
@@ -89,7 +89,7 @@ function summarizeErrors(comparisons: StageComparison[], bbch: number): Record<s
   );
   const computeMean = (values: number[]): number =>
     values.reduce((sum, value) => sum + value, 0) / values.length;
-  const roundDays = (days: number): number => Number(formatNumber(days, 1));
+  const roundDays = (days: number): number => roundNumber(days, 1);
   return {
     bbch,
     count: errorsDays.length,

@@ -1,5 +1,5 @@
 import {
-  formatNumber,
+  roundNumber,
   joinParts,
   normalizeSearchText,
   type DoseUnit,
@@ -81,8 +81,8 @@ function createFertiliser({ name, n = 0, p2o5 = 0, k2o = 0 }: FertiliserGrade): 
       ' + ',
     ),
     n_pct: n,
-    p_pct: Number(formatNumber(p2o5 / P2O5_PER_P, 1)),
-    k_pct: Number(formatNumber(k2o / K2O_PER_K, 1)),
+    p_pct: roundNumber(p2o5 / P2O5_PER_P, 1),
+    k_pct: roundNumber(k2o / K2O_PER_K, 1),
   });
 }
 

@@ -1,5 +1,6 @@
 import {
   ALARM_FAMILY_BY_MODEL,
+  deduplicateItems,
   formatCount,
   MODEL_LABELS,
   type Advice,
@@ -28,19 +29,14 @@ function joinLines(lines: string[]): string {
 export function composeMessage(items: NotificationItem[]): PushMessage {
   const [first] = items;
   const channel = ALARM_FAMILY_BY_MODEL[first.model];
-  const firstItemByVineyard = new Map<string, NotificationItem>();
-  for (const item of items) {
-    if (!firstItemByVineyard.has(item.vineyardId)) firstItemByVineyard.set(item.vineyardId, item);
-  }
+  const vineyardLines = deduplicateItems(items, ({ vineyardId }) => vineyardId).map(
+    ({ vineyardName, advice }) => `${vineyardName}: ${advice.headline}`,
+  );
 
-  if (firstItemByVineyard.size > 1) {
+  if (vineyardLines.length > 1) {
     return {
-      title: `${formatCount(firstItemByVineyard.size, 'vineyard')} need attention`,
-      body: joinLines(
-        [...firstItemByVineyard.values()].map(
-          ({ vineyardName, advice }) => `${vineyardName}: ${advice.headline}`,
-        ),
-      ),
+      title: `${formatCount(vineyardLines.length, 'vineyard')} need attention`,
+      body: joinLines(vineyardLines),
       data: { kind: 'alarm_list' },
       channel,
     };
@@ -49,7 +45,7 @@ export function composeMessage(items: NotificationItem[]): PushMessage {
     .filter(({ model }) => model !== first.model)
     .map(({ model, advice }) => `${MODEL_LABELS[model]}: ${advice.headline}`);
   return {
-    title: `${first.vineyardName}: ${first.advice.headline}`,
+    title: vineyardLines[0],
     body: joinLines([first.advice.detail, ...otherLines]),
     data: { kind: 'alarm', vineyard_id: first.vineyardId, model: first.model },
     channel,

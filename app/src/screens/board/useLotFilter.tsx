@@ -1,8 +1,7 @@
-import { formatStage, type Vineyard } from '@rowrose/contract';
+import { deduplicateItems, formatStage, type Vineyard } from '@rowrose/contract';
 import { useState, type ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { Select } from '../../components/forms/Select';
-import { deduplicateItems } from '../../utils/collections';
 
 interface LotFilter {
   filterControls: ReactNode;

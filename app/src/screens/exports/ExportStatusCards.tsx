@@ -1,6 +1,6 @@
 import {
-  EXPORT_KIND_LABELS,
   EXPORT_MIME_TYPES,
+  formatExportName,
   formatFullDate,
   getExportFileName,
   type ExportFormat,
@@ -28,7 +28,7 @@ function JobCard({
   return (
     <Card>
       <ListRow
-        title={`${EXPORT_KIND_LABELS[job.kind]} (${job.format.toUpperCase()})`}
+        title={formatExportName(job)}
         subtitle={`${formatFullDate(job.from)} to ${formatFullDate(job.to)}`}
         badge={<Badge {...badge} />}
       />

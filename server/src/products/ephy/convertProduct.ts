@@ -1,6 +1,6 @@
 import {
   capitalizeText,
-  formatNumber,
+  roundNumber,
   type DoseUnit,
   type LabelUse,
   type Product,
@@ -74,7 +74,7 @@ function convertUse(row: UseRow): LabelUse {
   const maximum =
     dose && conversion
       ? {
-          max_dose: Number(formatNumber(dose * conversion[1], DOSE_DECIMALS)),
+          max_dose: roundNumber(dose * conversion[1], DOSE_DECIMALS),
           max_dose_unit: conversion[0],
         }
       : { max_dose: null, max_dose_unit: null };
