@@ -3,6 +3,7 @@ import type { DataGapReason } from './outputs/dataGaps.ts';
 import type { ModelOutput, Reason, VineyardOutputs } from './outputs/modelOutputs.ts';
 import type { VineyardVerdict } from './outputs/verdicts.ts';
 import type { Alarm } from './alarms.ts';
+import type { Vineyard } from './vineyards.ts';
 
 // The phone applies these rules to cached responses, so that an old cache never reads as all clear.
 
@@ -10,6 +11,11 @@ const STALE_AFTER_MS = 12 * 3_600_000;
 
 export function isDataStale(dataAsOf: string, nowMs: number): boolean {
   return nowMs - Date.parse(dataAsOf) >= STALE_AFTER_MS;
+}
+
+/** While this holds, the absence of an alarm is no all-clear. */
+export function isRiskUnknown({ verdict, data_as_of }: Vineyard, nowMs: number): boolean {
+  return !verdict || !data_as_of || verdict.kind === 'unknown' || isDataStale(data_as_of, nowMs);
 }
 
 /** A spray order stays valid. Other verdicts expire with the data, or when their protection ends. */

@@ -80,6 +80,14 @@ it('converts a rain gauge reading from inches', async () => {
   ]);
 });
 
+it('reports alarms as unknown while a vineyard has weather but no run', async () => {
+  const { server, launchApp } = await launchWithVineyard();
+  server.vineyards[0].verdict = null;
+  await launchApp();
+  await openTab('Alarms');
+  expect(screen.getByText('Alarms are unknown')).toBeVisible();
+});
+
 describe('after a cold start', () => {
   it('without a signal, a dashboard that was never opened shows with its timestamp', async () => {
     const { server, launchApp } = await launchWithVineyard({ periods: [STORM] });

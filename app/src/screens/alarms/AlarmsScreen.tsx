@@ -1,7 +1,7 @@
 import {
   ALARM_FAMILY_BY_MODEL,
   ALARM_FAMILY_LABELS,
-  isDataStale,
+  isRiskUnknown,
   type AlarmFamily,
 } from '@rowrose/contract';
 import { useState, type ReactNode } from 'react';
@@ -42,10 +42,7 @@ export function AlarmsScreen(): ReactNode {
   );
   const lacksData = vineyards
     .filter(matchesGrower)
-    .some(
-      ({ data_as_of, verdict }) =>
-        !data_as_of || isDataStale(data_as_of, nowMs) || verdict?.kind === 'unknown',
-    );
+    .some((vineyard) => isRiskUnknown(vineyard, nowMs));
   const noAlarmsState =
     family === 'all' ? NO_ALARMS_STATE : { ...NO_ALARMS_STATE, title: 'No alarms of this kind' };
 

@@ -5,6 +5,7 @@ import {
   formatRelativeTime,
   formatStage,
   isDataStale,
+  isRiskUnknown,
   type Vineyard,
 } from '@rowrose/contract';
 import type { ReactNode } from 'react';
@@ -20,11 +21,12 @@ import { tones } from '../../theme';
 import { useAdviceContext } from '../../utils/useAdviceContext';
 
 /** "No alarm" is green only beside a verdict that asks for nothing. */
-function getAlarmBadge({ alarm_level, verdict, data_as_of }: Vineyard, nowMs: number): BadgeProps {
+function getAlarmBadge(vineyard: Vineyard, nowMs: number): BadgeProps {
+  const { alarm_level, verdict } = vineyard;
   if (alarm_level) return { tone: alarm_level };
-  if (!verdict || !data_as_of || verdict.kind === 'unknown' || isDataStale(data_as_of, nowMs))
-    return { tone: 'unknown' };
-  if (VERDICT_STYLES[verdict.kind].tone === 'low') return { tone: 'low', label: 'No alarm' };
+  if (isRiskUnknown(vineyard, nowMs)) return { tone: 'unknown' };
+  if (verdict && VERDICT_STYLES[verdict.kind].tone === 'low')
+    return { tone: 'low', label: 'No alarm' };
   return { tone: 'unknown', label: 'No alarm', icon: 'notifications-off-outline' };
 }
 
